@@ -1,0 +1,28 @@
+import { filterByType } from '../domain/content';
+import type { ContentItem, ContentOfType, ContentType } from '../types/content';
+import { catalog } from '.';
+
+const itemsById = new Map(catalog.items.map(item => [item.id, item]));
+
+export function listItems<Type extends ContentType>(
+  type: Type,
+): ContentOfType<Type>[] {
+  return filterByType(catalog.items, type);
+}
+
+/** For ids from stored records, which can name an item that no longer exists. */
+export function findItem(id: string): ContentItem | undefined {
+  return itemsById.get(id);
+}
+
+/** For ids from the catalog itself or from a route. */
+export function getItem<Type extends ContentType>(
+  type: Type,
+  id: string,
+): ContentOfType<Type> {
+  const item = itemsById.get(id);
+  if (item?.type !== type) {
+    throw new RangeError(`The catalog has no ${type} with id "${id}"`);
+  }
+  return item as ContentOfType<Type>;
+}
