@@ -1,0 +1,160 @@
+import {
+  SEASONS,
+  TIMES_OF_DAY,
+  type Dosha,
+  type Hemisphere,
+  type LocalDate,
+  type TimeOfDay,
+} from '../types/ayurveda';
+import type { ContentItem, ContentOfType } from '../types/content';
+import { filterByType } from './content';
+import { getCyclicItem } from './cyclicItem';
+import { addCalendarDays, countDaysBetween, listDates } from './localDate';
+import { getFavouredEffect, getMoonPhase } from './moon';
+import { getPickPool, type PoolFilter } from './pickPool';
+import { getSeason, getSeasonSpan } from './season';
+import { getSeededRandom } from './seededRandom';
+
+export type PickType = 'technique' | 'meditation' | 'recipe' | 'wisdom';
+export type PickCriterion = 'dosha' | 'season' | 'timeOfDay' | 'moon';
+
+export interface PickRequest {
+  items: readonly ContentItem[];
+  localDate: LocalDate;
+  timeOfDay: TimeOfDay;
+  dosha: Dosha | null;
+  hemisphere: Hemisphere;
+  lifetimeUnlocked: boolean;
+}
+
+export type DailyPicks = { [Type in PickType]: ContentOfType<Type> } & {
+  reasons: Record<PickType, PickCriterion[]>;
+};
+
+interface Choice<Item> {
+  item: Item;
+  isChosenByMoon: boolean;
+}
+
+export function getDailyPicks(request: PickRequest): DailyPicks {
+  const technique = getDailyPick('technique', {
+    ...request,
+    timeOfDay: 'midday',
+  });
+  const meditation = getDailyPick('meditation', request);
+  const recipe = getDailyPick('recipe', request);
+  const wisdom = getDailyPick('wisdom', request);
+  return {
+    technique: technique.item,
+    meditation: meditation.item,
+    recipe: recipe.item,
+    wisdom: wisdom.item,
+    reasons: {
+      technique: technique.criteria,
+      meditation: meditation.criteria,
+      recipe: recipe.criteria,
+      wisdom: wisdom.criteria,
+    },
+  };
+}
+
+export function getDailyPick<Type extends PickType>(
+  type: Type,
+  request: PickRequest,
+): { item: ContentOfType<Type>; criteria: PickCriterion[] } {
+  const { localDate, hemisphere, dosha } = request;
+  const items = filterByType(request.items, type);
+  const { season, firstDate, lastDate } = getSeasonSpan(localDate, hemisphere);
+  const filter = { ...request, season };
+  const pool = getPickPool(items, filter);
+  if (pool.length === 0) {
+    throw new RangeError(`items has no accessible ${type} for dosha ${dosha}`);
+  }
+
+  // The season's earlier picks are replayed, never stored: at most 61 days.
+  const earlierPicks: ContentOfType<Type>[] = [];
+  for (const date of listDates(
+    firstDate,
+    countDaysBetween(firstDate, localDate),
+  )) {
+    earlierPicks.push(
+      chooseItem(excludeRecentPicks(pool, earlierPicks), date, dosha).item,
+    );
+  }
+  let candidates = excludeRecentPicks(pool, earlierPicks);
+
+  // Tomorrow starts a season with no earlier picks, so today avoids the repeat.
+  if (localDate === lastDate && candidates.length > 1) {
+    const nextDate = addCalendarDays(localDate, 1);
+    const nextPool = getPickPool(items, {
+      ...filter,
+      season: getSeason(nextDate, hemisphere),
+    });
+    const nextPick = chooseItem(nextPool, nextDate, dosha).item;
+    candidates = candidates.filter(item => item !== nextPick);
+  }
+
+  const choice = chooseItem(candidates, localDate, dosha);
+  return { item: choice.item, criteria: listCriteria(choice, filter) };
+}
+
+function excludeRecentPicks<Item>(
+  pool: readonly Item[],
+  earlierPicks: readonly Item[],
+): Item[] {
+  const recentCount = Math.floor(pool.length / 2);
+  const recentPicks = new Set(
+    earlierPicks.slice(Math.max(0, earlierPicks.length - recentCount)),
+  );
+  return pool.filter(item => !recentPicks.has(item));
+}
+
+function chooseItem<Item extends ContentItem>(
+  candidates: readonly Item[],
+  localDate: LocalDate,
+  dosha: Dosha | null,
+): Choice<Item> {
+  const effect = getFavouredEffect(getMoonPhase(localDate));
+  const favouredItems =
+    effect === null
+      ? []
+      : candidates.filter(item => item.effects.includes(effect));
+  const finalItems = favouredItems.length > 0 ? favouredItems : candidates;
+  const randomValue = getSeededRandom(`${localDate}:${dosha ?? 'all'}`);
+  return {
+    item: getCyclicItem(
+      finalItems,
+      Math.floor(randomValue * finalItems.length),
+    ),
+    isChosenByMoon: finalItems.length < candidates.length,
+  };
+}
+
+/** A tag that was relaxed, or that covers every value, did not select the item. */
+function isSelectiveTag<Tag>(
+  itemTags: readonly Tag[],
+  tag: Tag,
+  allTags: readonly Tag[],
+): boolean {
+  return itemTags.includes(tag) && itemTags.length < allTags.length;
+}
+
+function listCriteria(
+  { item, isChosenByMoon }: Choice<ContentItem>,
+  filter: PoolFilter,
+): PickCriterion[] {
+  const criteria: PickCriterion[] = [];
+  if (filter.dosha !== null) {
+    criteria.push('dosha');
+  }
+  if (isSelectiveTag(item.seasons, filter.season, SEASONS)) {
+    criteria.push('season');
+  }
+  if (isSelectiveTag(item.timeOfDay, filter.timeOfDay, TIMES_OF_DAY)) {
+    criteria.push('timeOfDay');
+  }
+  if (isChosenByMoon) {
+    criteria.push('moon');
+  }
+  return criteria;
+}
