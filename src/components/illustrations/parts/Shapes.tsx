@@ -1,19 +1,10 @@
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
-import { parseTuples, transformPath } from './pathGeometry';
+import { repeatPath } from './pathGeometry';
 
-type ShapesProps = {
-  d: string;
-  /** Comma-separated "x y scale? angle?" tuples. A negative scale mirrors. */
-  at: string;
-  fill: string;
-  opacity?: number;
-};
+type ShapesProps = { d: string; at: string; fill: string };
 
-/** Copies of one shape, merged into a single native node. */
-export function Shapes({ d, at, fill, opacity }: ShapesProps): ReactElement {
-  const copies = parseTuples(at).map(([x, y, scaleX, angle]) =>
-    transformPath(d, { x, y, scaleX, angle }),
-  );
-  return <Path d={copies.join('')} fill={fill} fillOpacity={opacity} />;
+/** Copies of `d` at "x y scale? angle?" placements, as one native node. */
+export function Shapes({ d, at, fill }: ShapesProps): ReactElement {
+  return <Path d={repeatPath(d, at)} fill={fill} />;
 }

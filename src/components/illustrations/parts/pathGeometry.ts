@@ -44,3 +44,12 @@ export function joinPaths(
 export function parseTuples(list: string): number[][] {
   return list.split(', ').map(tuple => tuple.split(' ').map(Number));
 }
+
+/** `placements` lists "x y scale? angle?" tuples. A negative scale mirrors. */
+export function repeatPath(path: string, placements: string): string {
+  return parseTuples(placements)
+    .map(([x, y, scaleX, angle]) =>
+      transformPath(path, { x, y, scaleX, angle }),
+    )
+    .join('');
+}

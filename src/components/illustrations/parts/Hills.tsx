@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Gradient } from './Gradient';
+
+type HillsProps = {
+  /** Evenly spaced crests and troughs, from left to right. */
+  y: string;
+  colors: string;
+};
+
+export function Hills({ y, colors }: HillsProps): ReactElement {
+  const levels = y.split(' ');
+  const step = 262 / (levels.length - 1);
+  const curves = levels.map((level, index) => {
+    const x = index * step - 131;
+    return `S${x - step * 0.4} ${level} ${x} ${level}`;
+  });
+  return (
+    <Gradient
+      d={`M-131 101V${levels[0]}${curves.join('')}V101Z`}
+      colors={colors}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { G } from 'react-native-svg';
+import { Gradient } from './Gradient';
+import { Scatter } from './Scatter';
+import { GLINT } from './shapePaths';
+
+type WaterProps = {
+  y: number;
+  colors: string;
+  /** The far shore, drawn above `y` and reflected below it. */
+  children?: ReactElement | ReactElement[];
+};
+
+export function Water({ y, colors, children }: WaterProps): ReactElement {
+  return (
+    <>
+      {children}
+      <Gradient d={`M-131 ${y}H131V101H-131Z`} colors={colors} />
+      {children && (
+        <G transform={`matrix(1 0 0 -0.7 0 ${y * 1.7})`} opacity={0.35}>
+          {children}
+        </G>
+      )}
+      <Scatter
+        d={GLINT}
+        count={22}
+        area={`${y + 2} 98`}
+        size={1.6}
+        fill="#FFF3"
+      />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+export { Backdrop } from './Backdrop';
+export { Disc } from './Disc';
+export { Glow } from './Glow';
+export { Gradient } from './Gradient';
+export { Hills } from './Hills';
+export { Lamps } from './Lamps';
+export { Lotuses } from './Lotuses';
+export { Peaks } from './Peaks';
+export { Ripples } from './Ripples';
+export { Scatter } from './Scatter';
+export { Shapes } from './Shapes';
+export { Stars } from './Stars';
+export { Stroke } from './Stroke';
+export { Trees } from './Trees';
+export { Water } from './Water';
+export * from './shapePaths';
