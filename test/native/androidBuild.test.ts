@@ -1,5 +1,5 @@
 import { version } from '../../package.json';
-import { readText } from './projectFiles';
+import { listPaths, readText } from './projectFiles';
 
 const appBuildScript = readText('android/app/build.gradle');
 
