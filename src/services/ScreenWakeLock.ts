@@ -1,0 +1,5 @@
+/** Keeps the display on. */
+export interface ScreenWakeLock {
+  acquire(): void;
+  release(): void;
+}

@@ -1,0 +1,29 @@
+import type { RecordSchema } from '../persistence/database';
+import { readCollection } from '../persistence/readCollection';
+import type { CollectionSlice } from '../slices/createCollectionSlice';
+import type { AppThunk } from '../store';
+
+type CollectionName = 'journal' | 'sessions' | 'checkins';
+
+/** Loads once; a later call retries only after a failure. Never rejects. */
+export function loadCollection<Item>(
+  { reducerPath, actions }: CollectionSlice<CollectionName, Item>,
+  keyPrefix: string,
+  schema: RecordSchema<Item>,
+): AppThunk {
+  return async (dispatch, getState, { database }) => {
+    const { status } = getState()[reducerPath];
+    if (status === 'loading' || status === 'loaded') {
+      return;
+    }
+    dispatch(actions.statusChanged('loading'));
+    try {
+      await readCollection(database, keyPrefix, schema, records =>
+        dispatch(actions.recordsUpserted(records)),
+      );
+      dispatch(actions.statusChanged('loaded'));
+    } catch {
+      dispatch(actions.statusChanged('failed'));
+    }
+  };
+}
