@@ -1,0 +1,167 @@
+import type { Dish } from '../drawDish';
+
+export const MAINS: Record<string, Dish> = {
+  'golden-mung-kitchari': {
+    backdrop: 'peach',
+    vessel: ['bowl', 'ivory'],
+    foodColor: '#EDB232',
+    toppings: [
+      ['rice', 'cover', 110, '#FBDF85'],
+      ['lentil', 'cover', 36, '#F8CE52'],
+      ['longSeed', 'scatter', 18],
+      ['coriander', 'rosette', 3],
+    ],
+    sideProps: ['coriander', 'turmeric'],
+  },
+  'coconut-rice': {
+    backdrop: 'sky',
+    vessel: ['leafPlate', 'brass'],
+    foodColor: '#EDE3CB',
+    toppings: [
+      ['rice', 'cover', 170],
+      ['coconut', 'heap', 20],
+      ['cashew', 'scatter', 7],
+      ['curryLeaf', 'rosette', 2],
+    ],
+    sideProps: ['curryLeaves', 'coconut'],
+  },
+  'lemon-ginger-red-lentils': {
+    backdrop: 'lilac',
+    vessel: ['kadai', 'slate'],
+    foodColor: '#E8922B',
+    toppings: [
+      ['lentil', 'cover', 100, '#F8B856'],
+      ['ginger', 'heap', 6, '#FCE9AC'],
+      ['citrusWedge', 'edge', 1, '#F2C422'],
+    ],
+    sideProps: ['ginger', 'lemon'],
+  },
+  'chickpea-spinach-stew': {
+    backdrop: 'mint',
+    vessel: ['kadai', 'clay'],
+    foodColor: '#CE922F',
+    toppings: [
+      ['greens', 'cover', 13],
+      ['chickpea', 'scatter', 27],
+      ['greens', 'heap', 2, '#2C6633'],
+    ],
+    sideProps: ['coriander', 'turmeric'],
+  },
+  'asparagus-quinoa-pilaf': {
+    backdrop: 'sky',
+    vessel: ['plate', 'indigo'],
+    foodColor: '#DDC48C',
+    toppings: [
+      ['grain', 'cover', 210],
+      ['asparagus', 'scatter', 8],
+      ['mint', 'rosette', 2],
+    ],
+    sideProps: ['asparagus', 'fennel'],
+  },
+  'pomegranate-barley-salad': {
+    backdrop: 'mint',
+    vessel: ['bowl', 'porcelain'],
+    foodColor: '#D3B981',
+    toppings: [
+      ['barley', 'cover', 100],
+      ['cube', 'scatter', 12, '#B5D884'],
+      ['pomegranate', 'cover', 30],
+      ['mint', 'rosette', 3],
+    ],
+    sideProps: ['mint', 'pomegranate'],
+  },
+  'whole-green-mung-curry': {
+    backdrop: 'peach',
+    vessel: ['kadai', 'brass'],
+    foodColor: '#A99532',
+    toppings: [
+      ['bean', 'cover', 74],
+      ['bean', 'scatter', 36, '#93AB48'],
+      ['ginger', 'heap', 5, '#F8E09A'],
+    ],
+    sideProps: ['ginger', 'turmeric'],
+  },
+  'creamy-urad-dal': {
+    backdrop: 'sky',
+    vessel: ['kadai', 'slate'],
+    foodColor: '#EDD9A8',
+    toppings: [
+      ['lentil', 'cover', 70, '#FCF3D8'],
+      ['ghee', 'centre'],
+      ['longSeed', 'scatter', 22],
+      ['ginger', 'heap', 5, '#D9942E'],
+    ],
+    sideProps: ['ginger', 'cumin'],
+  },
+  'kerala-vegetable-stew': {
+    backdrop: 'peach',
+    vessel: ['kadai', 'slate'],
+    foodColor: '#FAF0D8',
+    toppings: [
+      ['chunk', 'scatter', 9],
+      ['greenBean', 'cover', 14],
+      ['cardamom', 'crescent', 2],
+      ['curryLeaf', 'rosette', 2],
+    ],
+    sideProps: ['curryLeaves', 'coconut'],
+  },
+  'aduki-squash-stew': {
+    backdrop: 'sage',
+    vessel: ['bowl', 'ivory'],
+    foodColor: '#AD5A2A',
+    toppings: [
+      ['bean', 'cover', 72, '#7A2626'],
+      ['chunk', 'scatter', 9, '#F7A233'],
+      ['curryLeaf', 'centre', 1, '#728A3F'],
+    ],
+    sideProps: ['coriander', 'grain'],
+  },
+  'ridge-gourd-dal': {
+    backdrop: 'peach',
+    vessel: ['bowl', 'teal'],
+    foodColor: '#E9B93C',
+    toppings: [
+      ['lentil', 'cover', 70],
+      ['gourdSlice', 'scatter', 7],
+      ['longSeed', 'cover', 20],
+    ],
+    sideProps: ['coriander', 'cumin'],
+  },
+  'lemon-rice': {
+    backdrop: 'lilac',
+    vessel: ['leafPlate', 'brass'],
+    foodColor: '#EBC02A',
+    toppings: [
+      ['rice', 'cover', 170, '#FEE978'],
+      ['roundSeed', 'scatter', 26],
+      ['cashew', 'scatter', 6],
+      ['citrusWedge', 'edge', 1, '#F2C422'],
+    ],
+    sideProps: ['curryLeaves', 'lemon'],
+  },
+  'saffron-vegetable-pulao': {
+    backdrop: 'rose',
+    vessel: ['plate', 'teal'],
+    foodColor: '#EFDDB0',
+    toppings: [
+      ['rice', 'cover', 160],
+      ['rice', 'scatter', 46, '#F8BE3A'],
+      ['dice', 'scatter', 9],
+      ['pea', 'scatter', 12],
+      ['saffron', 'heap', 5],
+    ],
+    sideProps: ['peaPod', 'saffron'],
+  },
+  'bajra-khichdi': {
+    backdrop: 'mint',
+    vessel: ['kadai', 'brass'],
+    foodColor: '#B7A263',
+    toppings: [
+      ['grain', 'cover', 150, '#8E8560'],
+      ['lentil', 'cover', 50, '#EBD384'],
+      ['ghee', 'centre'],
+      ['longSeed', 'heap', 10],
+    ],
+    sideProps: ['wheat', 'cumin'],
+  },
+};
