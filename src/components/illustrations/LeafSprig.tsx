@@ -7,6 +7,6 @@ type LeafSprigProps = { size: number; color: string };
 
 export const LeafSprig = memo(({ size, color }: LeafSprigProps) => (
   <Svg aria-hidden width={size} height={size} viewBox="0 0 100 100">
-    <Shapes d={SPRIG} at="66 100 10.4 -20" fill={color} />
+    <Shapes d={SPRIG} at="66 100 10.2 -20" fill={color} />
   </Svg>
 ));

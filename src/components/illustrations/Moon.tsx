@@ -19,7 +19,7 @@ export const Moon = memo(
         <G fill="#FFF3D1">
           {hasGlow && <Circle r={50} fillOpacity={0.06} />}
           {hasGlow && <Circle r={37} fillOpacity={0.08} />}
-          <Circle r={radius} fillOpacity={0.15} />
+          <Circle r={radius} fillOpacity={0.11} />
           <Path d={getLitMoonPath(radius, cycleFraction, hemisphere)} />
         </G>
       </Svg>

@@ -112,9 +112,9 @@ export const SPOT_SUBJECTS = {
   offline: ({ primary, surface, accent }) => (
     <>
       <Circle cx={14} cy={-17} r={12} fill={accent} />
-      <Shapes d={CLOUD} at="-10 -2 -2.5" fill={primary} />
-      <Shapes d={CLOUD} at="2 15 3.4" fill={surface} />
-      <Stroke d="M-9 3Q-6 7 -3 3M6 3Q9 7 12 3" color={primary} width={1.5} />
+      <Shapes d={CLOUD} at="-10 -2 -2.5" fill={surface} />
+      <Shapes d={CLOUD} at="0 14 3.2" fill={primary} />
+      <Stroke d="M-10 3Q-7 7 -4 3M4 3Q7 7 10 3" color={surface} width={1.5} />
     </>
   ),
   error: ({ primary, surface, accent }) => (

@@ -18,7 +18,12 @@ export const DEFAULT_FIGURE: TechniqueFigure = {
 
 export const TECHNIQUE_FIGURES: Record<string, TechniqueFigure> = {
   'nadi-shodhana': DEFAULT_FIGURE,
-  sheetali: { color: '#3F78B8', shape: 'ray', petalCount: 6, widthRatio: 0.66 },
+  sheetali: {
+    color: '#3F78B8',
+    shape: 'round',
+    petalCount: 7,
+    widthRatio: 0.36,
+  },
   bhramari: {
     color: '#7B57AB',
     shape: 'round',

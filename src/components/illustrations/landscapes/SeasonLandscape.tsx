@@ -13,15 +13,22 @@ type SeasonLandscapeProps = {
   timeOfDay: TimeOfDay;
   /** Height of the land band in points. */
   landHeight: number;
+  /** Points above the land that are too bright for white text. */
+  glowHeight?: number;
 };
 
 const TILE_WIDTH = 260;
 const TILE_HEIGHT = 70;
-const GLOW_HEIGHT_ABOVE_LAND = 15;
+const DARK_THEME_OVERLAY = '#06120F24';
 
 /** Fills its parent. The land is anchored bottom right and repeats leftwards. */
 export const SeasonLandscape = memo(
-  ({ season, timeOfDay, landHeight }: SeasonLandscapeProps) => {
+  ({
+    season,
+    timeOfDay,
+    landHeight,
+    glowHeight = 15,
+  }: SeasonLandscapeProps) => {
     const tileId = useId();
     const { isDark } = useTheme();
     const { width } = useWindowDimensions();
@@ -31,14 +38,14 @@ export const SeasonLandscape = memo(
     const landWidth = tileCount * TILE_WIDTH;
     const tintColors = (colors: string): string =>
       colors.replace(/#\w{6}/g, color =>
-        getLandColor(color, timeOfDay, isDark),
+        getLandColor(color, season, timeOfDay),
       );
     return (
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.container]}>
         <Sky
           season={season}
           timeOfDay={timeOfDay}
-          glowHeight={landHeight + GLOW_HEIGHT_ABOVE_LAND}
+          horizonHeight={landHeight + glowHeight}
         />
         <View style={{ height: landHeight }}>
           <FillSvg
@@ -57,6 +64,7 @@ export const SeasonLandscape = memo(
             ))}
           </FillSvg>
         </View>
+        {isDark && <View style={[StyleSheet.absoluteFill, styles.overlay]} />}
       </View>
     );
   },
@@ -64,4 +72,5 @@ export const SeasonLandscape = memo(
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'flex-end', pointerEvents: 'none' },
+  overlay: { backgroundColor: DARK_THEME_OVERLAY },
 });

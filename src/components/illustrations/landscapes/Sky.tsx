@@ -1,22 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useTheme } from '../../../theme/useTheme';
 import type { Season, TimeOfDay } from '../../../types/ayurveda';
 import { DOT, Gradient, RAIN, Scatter } from '../parts';
 import { FillSvg } from '../parts/FillSvg';
 import { mixColors } from '../parts/mixColors';
-import { getSkyColors } from './landscapeColors';
+import { SKY_COLORS } from './landscapeColors';
 
-type SkyProps = { season: Season; timeOfDay: TimeOfDay; glowHeight: number };
+type SkyProps = { season: Season; timeOfDay: TimeOfDay; horizonHeight: number };
 
 const STARS_PER_POINT = { morning: 0.05, midday: 0, night: 0.18 };
 // Eased, so that the glow has no visible upper edge.
-const GLOW_RATIOS = [0, 0.1, 0.34, 0.64, 0.88, 1, 1, 1, 1, 1, 1];
+const GLOW_RATIOS = [0, 0.1, 0.3, 0.55, 0.78, 0.94, 1, 1, 1, 1, 1];
 
-export function Sky({ season, timeOfDay, glowHeight }: SkyProps): ReactElement {
-  const { isDark } = useTheme();
+export function Sky({
+  season,
+  timeOfDay,
+  horizonHeight,
+}: SkyProps): ReactElement {
   const { width } = useWindowDimensions();
-  const [zenith, lower, horizon] = getSkyColors(season, timeOfDay, isDark);
+  const [zenith, lower, horizon] = SKY_COLORS[season][timeOfDay];
   const glowColors = GLOW_RATIOS.map(ratio => mixColors(lower, horizon, ratio));
   const area = `0 340 0 ${width}`;
   return (
@@ -38,12 +40,12 @@ export function Sky({ season, timeOfDay, glowHeight }: SkyProps): ReactElement {
               count={Math.round(width * STARS_PER_POINT[timeOfDay])}
               area={area}
               size={1}
-              fill={timeOfDay === 'night' ? '#FFF8' : '#FFF4'}
+              fill="#FFF7"
             />
           )}
         </FillSvg>
       </View>
-      <View style={{ height: glowHeight }}>
+      <View style={{ height: horizonHeight }}>
         <FillSvg>
           <Gradient colors={glowColors.join(' ')} />
         </FillSvg>

@@ -1,17 +1,14 @@
 import type { ReactElement } from 'react';
 import type { Season } from '../../../types/ayurveda';
 import {
-  BIRD,
   BLOSSOM,
   CLOUD,
   CRANE,
-  CROWN,
   DOT,
   Gradient,
   Hills,
   LEAF,
   LILY_PAD,
-  OVAL,
   PALM,
   Peaks,
   PINE,
@@ -20,7 +17,6 @@ import {
   Ripples,
   Scatter,
   Shapes,
-  SPARKLE,
   Trees,
   TRUNK,
   Water,
@@ -46,24 +42,19 @@ export const LAND_TILES: Record<Season, RenderTile> = {
         at="-104 47 1.2, -54 46 1.5, -45 45 1.1, 28 48 .9, 35 49 1.3"
         fill={tintColors('#6489AE')}
       />
-      <Hills y="47 56 50 55 47" colors={tintColors('#FFFFFF #86A9CF')} />
+      <Hills y="47 56 50 55 47" colors={tintColors('#F6FAFF #4F7CB4')} />
+
       <Shapes
-        d={CROWN}
-        at="100 24 3.9, 121 35 2"
-        fill={tintColors('#F2F8FF88')}
+        d={TRUNK}
+        at="100 52.6 4.7, 121 49.8 2.5"
+        fill={tintColors('#FFFFFF')}
       />
       <Shapes
         d={TRUNK}
-        at="100 53 4.6, 121 50 -2.4"
+        at="100 53 4.6, 121 50 2.4"
         fill={tintColors('#34496B')}
       />
-      <Scatter
-        d={SPARKLE}
-        count={16}
-        area="12 34 83 118"
-        size={0.9}
-        fill={tintColors('#FFFFFF')}
-      />
+
       <Scatter d={DOT} count={70} area="4 60" size={0.55} fill="#FFF9" />
     </>
   ),
@@ -109,27 +100,23 @@ export const LAND_TILES: Record<Season, RenderTile> = {
       />
       <Hills y="36 44 37 45 36" colors={tintColors('#F0B466 #C9702F')} />
       <Hills y="49 43 52 44 51 49" colors={tintColors('#D98A40 #96441F')} />
-      <Shapes d={OVAL} at="92 54 4, 115 54 2.4" fill={tintColors('#A95626')} />
+
       <Shapes
         d={PALM}
-        at="94 54 4.3, 116 54 -3.1, 76 53 -2.3, -46 51 2.2, -55 49 -1.5"
+        at="94 54 4.3, 113 54 2.9, 80 53 -2.3, -46 51 2.2, -55 49 -1.5"
         fill={tintColors('#4D4A22')}
       />
       <Hills y="60 64 57 63 60" colors={tintColors('#A5532A #54240F')} />
-      <Shapes d={BIRD} at="8 17 .6, 18 12 .45" fill={tintColors('#6B3018')} />
     </>
   ),
   varsha: tintColors => (
     <>
       <Shapes
         d={CLOUD}
-        at="-96 20 2, -34 18 2.2, 24 22 1.6, 70 19 -2.4"
-        fill={tintColors('#A9C0C4AA')}
+        at="-96 21 2, -34 20 2.2, 20 22 1.6, 64 21 -2.4"
+        fill={tintColors('#5C7F88CC')}
       />
-      <Hills
-        y="32 24 35 22 36 26 34 32"
-        colors={tintColors('#5E948A #B5D2C6')}
-      />
+      <Hills y="30 34 22 35 26 30" colors={tintColors('#5E948A #B5D2C6')} />
       <Hills y="38 34 42 35 41 38" colors={tintColors('#3C8468 #1C5A4A')} />
       <Water y={45} colors={tintColors('#9CC4C0 #1F555A')} />
       <Ripples
@@ -159,7 +146,7 @@ export const LAND_TILES: Record<Season, RenderTile> = {
         />
         <Shapes
           d={CLOUD}
-          at="-116 37 .9, -58 37 1, -42 37 .7, 26 37 .6, 38 37 -.8"
+          at="-116 37 .9, -58 37 1, -42 37 .7, 26 37 .6, 38 37 .8"
           fill={tintColors('#6E9458')}
         />
       </Water>
@@ -167,7 +154,7 @@ export const LAND_TILES: Record<Season, RenderTile> = {
         d="M72 53Q102 39 130 52Q104 58 72 53Z"
         colors={tintColors('#9AA552 #4C6E3E')}
       />
-      <Trees at="106 51 3.8" fill={tintColors('#F2AC3C')} />
+      <Trees at="106 51 3.8" fill={tintColors('#F2A848')} />
       <Scatter
         d={PLUME}
         count={9}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Gradient } from './Gradient';
+import { getLayerHalfWidth } from './pathGeometry';
 
 type HillsProps = {
   /** Evenly spaced crests and troughs, from left to right. */
@@ -9,14 +10,15 @@ type HillsProps = {
 
 export function Hills({ y, colors }: HillsProps): ReactElement {
   const levels = y.split(' ');
-  const step = 262 / (levels.length - 1);
+  const edgeX = getLayerHalfWidth(Number(levels[0]));
+  const step = (edgeX * 2) / (levels.length - 1);
   const curves = levels.map((level, index) => {
-    const x = index * step - 131;
+    const x = index * step - edgeX;
     return `S${x - step * 0.4} ${level} ${x} ${level}`;
   });
   return (
     <Gradient
-      d={`M-131 101V${levels[0]}${curves.join('')}V101Z`}
+      d={`M${-edgeX} 101V${levels[0]}${curves.join('')}V101Z`}
       colors={colors}
     />
   );

@@ -25,7 +25,7 @@ export function Scatter({
   size,
   fill,
   angle,
-}: ScatterProps): ReactElement {
+}: ScatterProps): ReactElement | null {
   const [top = 0, bottom = 0, left = -130, right = 130] = area
     .split(' ')
     .map(Number);
@@ -38,5 +38,5 @@ export function Scatter({
       angle,
     });
   });
-  return <Path d={path} fill={fill} />;
+  return count > 0 ? <Path d={path} fill={fill} /> : null;
 }

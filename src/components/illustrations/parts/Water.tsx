@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { G } from 'react-native-svg';
 import { Gradient } from './Gradient';
+import { getLayerHalfWidth } from './pathGeometry';
 import { Scatter } from './Scatter';
 import { GLINT } from './shapePaths';
 
@@ -12,12 +13,13 @@ type WaterProps = {
 };
 
 export function Water({ y, colors, children }: WaterProps): ReactElement {
+  const x = getLayerHalfWidth(y);
   return (
     <>
       {children}
-      <Gradient d={`M-131 ${y}H131V101H-131Z`} colors={colors} />
+      <Gradient d={`M${-x} ${y}H${x}V101H${-x}Z`} colors={colors} />
       {children && (
-        <G transform={`matrix(1 0 0 -0.7 0 ${y * 1.7})`} opacity={0.35}>
+        <G transform={`matrix(1 0 0 -0.7 0 ${y * 1.7})`} fillOpacity={0.3}>
           {children}
         </G>
       )}

@@ -45,11 +45,19 @@ export function parseTuples(list: string): number[][] {
   return list.split(', ').map(tuple => tuple.split(' ').map(Number));
 }
 
-/** `placements` lists "x y scale? angle?" tuples. A negative scale mirrors. */
+/**
+ * `placements` lists "x y scale? angle?" tuples. A negative scale mirrors and
+ * reverses the winding, so that copy must not overlap an unmirrored one.
+ */
 export function repeatPath(path: string, placements: string): string {
   return parseTuples(placements)
     .map(([x, y, scaleX, angle]) =>
       transformPath(path, { x, y, scaleX, angle }),
     )
     .join('');
+}
+
+/** Nearer layers extend further, which hides antialiasing seams between tiles. */
+export function getLayerHalfWidth(y: number): number {
+  return 130 + y / 10;
 }

@@ -5,6 +5,7 @@ import {
   BOWL,
   CLOUD,
   CROWN,
+  Disc,
   DOT,
   DROP,
   Glow,
@@ -14,23 +15,26 @@ import {
   Scatter,
   Shapes,
   SPARKLE,
+  SPRIG,
   STONE,
   Stroke,
   Trees,
 } from '../parts';
 import { repeatPath } from '../parts/pathGeometry';
 
-const BOWLS = '0 82 5.4, -68 80 3.4, 68 80 2.8';
+const BOWLS = '0 82 5.4, -86 81 3.4, 84 81 2.8';
 const DEW_DROPS = '-6 51 7, -28 62 4, 14 42 3.2';
 
 export const GARDEN_SCENES = {
   gardenPath: (
     <>
       <Backdrop colors="#C6E6E0 #FFF4D6 #FFF4D6" />
+      <Disc x={0} y={42} r={7} fill="#FFD98A" />
+      <Hills y="44 52 46 54 44" colors="#B7D8A8 #E6F0C8" />
       <Trees at="-78 58 4.6, 88 58 4" fill="#9CC98C" />
       <Shapes
         d={CLOUD}
-        at="-44 60 3, 44 60 -3, -106 60 3.4, 106 60 3.4"
+        at="-44 60 3, 44 60 3, -106 60 3.4, 106 60 3.4"
         fill="#4F9A66"
       />
       <Hills y="58 58" colors="#A5CE7C #4A9254" />
@@ -38,7 +42,12 @@ export const GARDEN_SCENES = {
         d="M-5 58C-14 70 4 76 -26 101H22C32 78 0 70 5 58Z"
         colors="#FBEFD0 #E6C596"
       />
-      <Stroke d="M-16 60V36C-16 14 16 14 16 36V60" color="#2C7450" width={6} />
+      <Stroke d="M-16 60V36C-16 14 16 14 16 36V60" color="#2C7450" width={3} />
+      <Shapes
+        d={SPRIG}
+        at="-16 62 2.2, 16 62 2.2, -17 44 2.1 8, 17 44 2.1 -8, -15 28 1.8 56, 15 28 1.8 -56"
+        fill="#2C7450"
+      />
       <Shapes
         d={BLOSSOM}
         at="-16 50 1.5, -17 38 1.8 20, -12 25 1.6, 0 19 2 30, 12 25 1.6, 17 36 1.8 40, 15 49 1.4"
@@ -70,12 +79,14 @@ export const GARDEN_SCENES = {
       <Backdrop colors="#F6F6C8 #B5DC9C #5FAE7E" />
       <Scatter d={DOT} count={16} area="4 70" size={11} fill="#FFF3" />
       <Scatter d={BLADE} count={30} area="102 110" size={8} fill="#4FA06C77" />
+      <Stroke d="M-76 101Q-62 86 -48 77" color="#2A8052" width={2} />
+      <Shapes d={SPRIG} at="-108 104 7 8, 100 106 -8 -10" fill="#3A9460" />
       <Gradient
         d="M-50 78C-44 30 6 22 40 50C16 80 -20 88 -50 78Z"
         colors="#56AE62 #17684A"
       />
       <Stroke
-        d="M-76 101Q-34 52 38 50M-34 70L-30 48M-16 61L-10 38M4 54L8 39M-34 70L-14 78M-16 61L4 72M4 54L19 63"
+        d="M-48 77Q-12 52 38 50M-28 48Q-33 58 -33 68Q-24 76 -14 77M-10 39Q-16 50 -16 60Q-6 70 4 71M9 40Q4 46 4 54Q12 61 19 62"
         color="#A9DD94"
       />
       <Shapes d={repeatPath(DOT, '.12 .2')} at={DEW_DROPS} fill="#0F503C66" />
@@ -94,9 +105,10 @@ export const GARDEN_SCENES = {
       <Backdrop colors="#5A2E48 #A85A56" />
       <Glow at="0 54 70" color="#FFC98A" />
       <Stroke
-        d={repeatPath('M-8 -6Q0 -13 8 -6', '0 62 2, 0 62 3, 0 62 4, 0 62 5')}
-        color="#FFE2B088"
+        d={repeatPath(OVAL, '0 48 3.4, 0 37 5, 0 24 7')}
+        color="#FFE2B099"
       />
+
       <Hills y="78 78" colors="#4C2638 #301828" />
       <Shapes d={repeatPath(STONE, '0 1.9 .9')} at={BOWLS} fill="#1F6B66" />
       <Gradient d={repeatPath(BOWL, BOWLS)} colors="#F6CB70 #A9662A" />

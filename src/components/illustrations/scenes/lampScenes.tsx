@@ -1,6 +1,5 @@
 import {
   Backdrop,
-  CLOUD,
   CRESCENT,
   DOT,
   DROP,
@@ -9,7 +8,6 @@ import {
   Gradient,
   Hills,
   Lamps,
-  OVAL,
   Peaks,
   PLUME,
   REFLECTION,
@@ -53,8 +51,8 @@ export const LAMP_SCENES = {
         size={0.7}
         fill="#FFCB70"
       />
-      <Shapes d={POT} at="-66 88 3.4, -90 88 2.2, 76 88 2.6" fill="#B4643A" />
-      <Shapes d={SPRIG} at="75 66 3.4 -16, 77 66 -2.8 24" fill="#8C7A3E" />
+      <Shapes d={POT} at="-82 88 3.4, -106 88 2.2, 86 88 2.6" fill="#B4643A" />
+      <Shapes d={SPRIG} at="85 66 3.4 -16, 87 66 -2.8 24" fill="#8C7A3E" />
     </>
   ),
   windowLamp: (
@@ -65,15 +63,13 @@ export const LAMP_SCENES = {
         d={repeatPath(WINDOW, '0 81 5.8, -88 70 3.4, 88 70 3.4')}
         colors="#111A44 #35488A"
       />
-      <Scatter
+      <Shapes
         d={SPARKLE}
-        count={11}
-        area="28 60 -26 26"
-        size={0.7}
+        at="-8 26, -19 40 .7, 20 48 .8, -92 42, -82 56 .7, 92 44, 82 58 .7"
         fill="#FFFC"
       />
       <Shapes d={CRESCENT} at="11 31 1.1" fill="#FFF3D1" />
-      <Shapes d={CLOUD} at="-13 81 1.5, 13 81 -1.5" fill="#18224C" />
+
       <Stroke d="M-38 83H38M-110 72H-66M66 72H110" color="#CE8A5A" width={4} />
       <Glow at="0 64 46" color="#FFB85C" />
       <Lamps at="0 81 2.8" />
@@ -114,7 +110,8 @@ export const LAMP_SCENES = {
           colors="#23485A #386470"
         />
       </Water>
-      <Shapes d={OVAL} at="-4 83 6.4" fill="#08202C88" />
+      <Shapes d={REFLECTION} at="-4 82 1.7" fill="#08202C99" />
+      <Ripples at="40 86 .7" color="#FFF4" />
       <Shapes d="M-16 0C-16 -18 10 -18 10 0Z" at="-4 75" fill="#C99A62" />
       <Shapes d={ARCH} at="1 75 1.1" fill="#3A2420" />
       <Gradient
@@ -128,7 +125,7 @@ export const LAMP_SCENES = {
       <Scatter
         d={PLUME}
         count={16}
-        area="100 106 -130 -48"
+        area="100 106 -130 -62"
         size={4.6}
         fill="#071A24"
       />

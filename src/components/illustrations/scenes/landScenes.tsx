@@ -2,6 +2,7 @@ import { G } from 'react-native-svg';
 import {
   Backdrop,
   BIRD,
+  BLADE,
   CROWN,
   Disc,
   Gradient,
@@ -15,9 +16,10 @@ import {
   Stroke,
   Trees,
 } from '../parts';
+import { repeatPath } from '../parts/pathGeometry';
 
 const TERRACE =
-  'M-150 0C-90 -12 -60 8 -14 3C24 -1 30 -10 70 -7Q110 -3 150 -8L150 60L-150 60Z';
+  'M-170 -6C-130 8 -84 4 -62 -4C-54 -6 -52 2 -30 4C-6 6 10 2 18 -4C26 -8 34 2 70 2Q120 2 170 -8L170 70L-170 70Z';
 
 export const LAND_SCENES = {
   openHills: (
@@ -25,7 +27,7 @@ export const LAND_SCENES = {
       <Backdrop colors="#7FB0CC #F8E0AC #F8E0AC" />
       <Disc x={-20} y={32} r={12} />
       <Peaks
-        at="-92 62 2.8, -36 62 2.6, 16 62 3.2, 92 62 3"
+        at="-92 66 3.2, -36 66 3, 16 66 3.6, 92 66 3.4"
         colors="#AEB38A #D6D2A0"
       />
       <Hills y="60 52 64 54 62" colors="#9DB56C #6F9858" />
@@ -64,25 +66,35 @@ export const LAND_SCENES = {
   riceTerraces: (
     <>
       <Backdrop colors="#C4E4DC #FCF3CE #FCF3CE #FCF3CE" />
-      <Peaks at="-76 42 2.6, -10 42 3.2, 78 42 2.8" colors="#7FB0A8 #CFE2C4" />
-      {['#CBDF86', '#BFE6DC', '#9CCB5E', '#E6D972', '#9AD5CC', '#6FB450'].map(
+      <Peaks
+        at="-92 50 3.2, -14 50 4, 50 50 2.8, 100 50 3.4"
+        colors="#7FB0A8 #CFE2C4"
+      />
+      {['#D3E394', '#B2D674', '#D6EEDA', '#9CCB5E', '#7FBC54', '#A6DACE'].map(
         (fill, index) => (
           <G
             key={fill}
-            transform={`translate(${index * 7 - 18} ${40 + index * (7 + index * 0.7)})`}
+            transform={`translate(${index * 5 - 4} ${40 + index * (5 + index * 0.6)}) scale(${0.85 + index * 0.12})`}
           >
             <Shapes d={TERRACE} at="0 -.8" fill="#EEF5BE" />
-            <Shapes d={TERRACE} at="0 0" fill="#3E8248" />
-            <Shapes d={TERRACE} at={`0 ${2 + index / 2}`} fill={fill} />
+            <Shapes d={TERRACE} at="0 0" fill="#4C9050" />
+            <Shapes d={TERRACE} at="0 2.6" fill={fill} />
           </G>
         ),
       )}
-      <Shapes
-        d="M-5 0L-5 -7L5 -7L5 0L1.5 0L1.5 -4L-1.5 -4L-1.5 0Z"
-        at="20 46"
-        fill="#FBEBC8"
+      <Shapes d="M-5 0L-5 -7L5 -7L5 0Z" at="20 46" fill="#FBEBC8" />
+      <Scatter
+        d={repeatPath(BLADE, '0 0, 0 0 .9 -36, 0 0 .8 24')}
+        count={36}
+        area="94 100"
+        size={0.7}
+        fill="#2F7A48"
       />
-      <Shapes d="M-8 -6L-3 -12L3 -12L8 -6Z" at="20 46" fill="#A5603A" />
+      <Shapes
+        d="M-8 -6L-3 -12L3 -12L8 -6ZM-1 0L-1 -4L1 -4L1 0Z"
+        at="20 46"
+        fill="#A5603A"
+      />
       <Shapes d={PALM} at="34 45 2.8, -84 56 3.2, -94 56 -2.2" fill="#24603E" />
     </>
   ),
@@ -91,9 +103,9 @@ export const LAND_SCENES = {
       <Backdrop colors="#BFE0C8 #F6F2C8 #F6F2C8" />
       <Disc x={0} y={28} r={10} fill="#FFFEF0" />
       <Scatter d={PINE} count={30} area="60 66" size={3.4} fill="#9CC7A4" />
-      <Hills y="56 58 55 58" colors="#9CC7A4 #F0F4D4" />
+      <Hills y="49 51 49 51" colors="#9CC7A4 #F0F4D4" />
       <Scatter d={PINE} count={19} area="82 88" size={4.6} fill="#4F9678" />
-      <Hills y="78 80 77 80" colors="#4F9678 #8DBE94" />
+      <Hills y="73 75 73 75" colors="#4F9678 #8DBE94" />
       <Shapes
         d={PINE}
         at="-36 102 8, 38 102 6.6, -74 102 6, 76 104 9, -112 104 9, 116 102 6"
@@ -125,7 +137,7 @@ export const LAND_SCENES = {
       />
       <Shapes
         d={CROWN}
-        at="-30 35 3.8, 30 35 -3.8, 0 33 3.8, -55 41 2.4, 55 41 2.4"
+        at="-30 35 3.8, 30 35 3.8, 0 33 3.8, -55 41 2.4, 55 41 2.4"
         fill="#3A7E48"
       />
       <Shapes d={CROWN} at="-6 17 3, -31 25 2.2, 24 24 2.4" fill="#62A054" />

@@ -1,6 +1,5 @@
 import {
   Backdrop,
-  BIRD,
   BLADE,
   CLOUD,
   CRANE,
@@ -42,19 +41,17 @@ export const SKY_SCENES = {
   wideSky: (
     <>
       <Backdrop colors="#2F7FCB #86C4EC #E8F6F6" />
-      <Shapes
-        d={CLOUD}
-        at="-84 44 3, 40 26 -1.7, 96 62 2.8, -42 76 1.6"
-        fill="#FFF8"
-      />
+      <Shapes d={CLOUD} at="-84 30 2, -28 26 1.2, 84 24 -1.6" fill="#FFF9" />
       <Gradient
-        d={repeatPath(CLOUD, '-4 56 3.9')}
-        colors="#FFFFFF #FFFFFF #D5E9F8"
+        d={repeatPath(CLOUD, '-22 90 6.4, 44 90 4.4, -108 90 4, 112 90 6')}
+        colors="#FFFFFF #C6E2F4"
       />
-      <Shapes d={BIRD} at="-30 17 .9, -19 12 .6" fill="#FFF" />
+      <Stroke d="M16 38C18 50 4 44 4 56" color="#E8583C" />
+      <Shapes d="M0 -9L7 -2L0 11L-7 -2Z" at="20 28 1 22" fill="#FFCB5C" />
+      <Shapes d="M0 -9L7 -2L-7 -2L0 11Z" at="20 28 1 22" fill="#E8583C" />
       <Hills y="86 89 85 88" colors="#B7D384 #8DBB68" />
       <Hills y="95 90 94 91 95" colors="#6FAA58 #4C8E4E" />
-      <Trees at="26 92 1.8" fill="#3E8A54" />
+      <Trees at="-24 94 1.8" fill="#3E8A54" />
     </>
   ),
   summitSunrise: (
@@ -69,12 +66,12 @@ export const SKY_SCENES = {
       <Peaks at="-6 94 7" colors="#4B4784 #7C68A0" snow="#FFEDE4" />
       <Shapes
         d={CLOUD}
-        at="-108 96 3.4, -48 98 3.6, 46 98 -3.8, 110 96 3"
+        at="-108 96 3.4, -48 98 3.6, 46 98 3.8, 110 96 3"
         fill="#F2BDB8"
       />
       <Shapes
         d={CLOUD}
-        at="-128 104 3, -74 104 -3, -14 104 3, 32 106 2.4, 84 104 3, 130 104 2"
+        at="-128 104 3, -74 104 3, -14 104 3, 32 106 2.4, 84 104 3, 130 104 2"
         fill="#FFE8DC"
       />
     </>

@@ -4,7 +4,7 @@ import {
   CLOUD,
   CROWN,
   Disc,
-  DROP,
+  DOT,
   GLINT,
   Glow,
   Gradient,
@@ -25,29 +25,26 @@ import {
   Water,
   WAVE,
 } from '../parts';
+import { repeatPath } from '../parts/pathGeometry';
+
+const SWAN =
+  'M-9 -5.6Q-6 -4 -3 -5.4Q2 -6.4 4.8 -3C6 -5 3 -7.6 3.6 -10.4C4.2 -13 8 -12.8 7.6 -10L6 -10.4Q4.8 -10.2 5.6 -8.4C9 -3 8 0 3 0L-3 0Q-8 -1 -9 -5.6Z';
 
 export const WATER_SCENES = {
   stillWater: (
     <>
-      <Backdrop colors="#9CCBD0 #F6EEDC #F6EEDC" />
-      <Water y={54} colors="#DCEDE4 #4F9CA6">
+      <Backdrop colors="#86BFCC #FBEBD8 #FBEBD8" />
+      <Water y={54} colors="#CDE6E0 #2F8494">
         <Peaks
           at="-84 54 2.6, -14 54 3.6, 34 54 2.3, 96 54 3"
-          colors="#6A9FB0 #B9D8D4"
+          colors="#5A93A8 #B9D8D4"
           snow="#F8FBF6"
         />
-        <Shapes
-          d={PINE}
-          at="-72 55 1.6, -63 55 2, 26 55 1.3, 34 55 2, 42 55 1.5, 108 55 1.8"
-          fill="#35747A"
-        />
+        <Scatter d={PINE} count={70} area="55 57" size={1} fill="#3F8084" />
       </Water>
-      <Ripples at="0 84 3" />
-      <Shapes
-        d="M-10 -4Q0 0 11 -5Q7 2 -1 1.4Q-7 1 -10 -4Z"
-        at="0 83.5"
-        fill="#F2B455"
-      />
+      <Ripples at="0 86 3" />
+      <Shapes d="M7.4 -11.2L9.4 -9.4L7 -10Z" at="0 87 1.5" fill="#F09A3C" />
+      <Shapes d={SWAN} at="0 87 1.5" fill="#FFFDF5" />
     </>
   ),
   riverStones: (
@@ -64,7 +61,7 @@ export const WATER_SCENES = {
       />
       <Shapes
         d={STONE}
-        at="-1 67.5 -3.8 -3, -54 84 1.5, 66 74 1.6"
+        at="-1 67.5 -3.8 -3, -58 86 1.5, 66 74 1.6"
         fill="#7E8F8C"
       />
       <Shapes d={STONE} at="0 43 -1.8 5, 108 92 1.6" fill="#C58F66" />
@@ -107,19 +104,24 @@ export const WATER_SCENES = {
         d="M-131 26L-70 16L-22 19Q-12 20 -12 30L-15 44L-13 54L-18 80H-131ZM131 18L70 24L22 20Q12 21 12 32L15 48L14 60L19 80H131Z"
         colors="#5A7F74 #23494A"
       />
-      <Stroke
-        d="M-90 44H-58M-44 40H-22M-38 56H-20M22 44H40M30 58H66M80 46H112"
-        color="#FFF2"
-        width={1.4}
+      <Shapes
+        d="M0 0L9 0L7 20L10 28L8 56L-3 56L1 34L-2 24Z"
+        at="-30 24, 32 24 -1, -58 24 -1, 58 24, -100 24, 102 24 -1"
+        fill="#0B2A3030"
       />
       <Shapes
         d={CROWN}
         at="-36 18 4, -70 16 5, -112 22 5, 38 20 4.2, 76 22 4.4, 114 17 5"
         fill="#3E9160"
       />
+      <Shapes
+        d={CROWN}
+        at="-29 22 2.2, 31 23 2.2, -56 25 3, 58 28 3, -96 29 3, 104 26 3"
+        fill="#6DB46E"
+      />
       <Water y={78} colors="#8ADAD2 #1F8790" />
       <Ripples at="0 83 3.4" />
-      <Shapes d={CLOUD} at="-11 82 1.5, 11 82 -1.4" fill="#FFF" />
+      <Shapes d={CLOUD} at="-13 82 1.3, 0 83 1.8, 13 82 1.2" fill="#FFF" />
       <Shapes
         d={SPRIG}
         at="-48 104 4 14, -58 104 3.4 -24, 50 104 -3.6 -14, 104 104 4.4"
@@ -138,7 +140,7 @@ export const WATER_SCENES = {
       />
       <Water y={58} colors="#F7B26C #B9545A #6A3A62">
         <Peaks
-          at="-104 58 1.8, -62 58 1.2, 92 58 1.6"
+          at="-104 58 1.8, -70 58 1.2, 92 58 1.6"
           colors="#B85A58 #DC8462"
         />
       </Water>
@@ -153,7 +155,11 @@ export const WATER_SCENES = {
       <Shapes d={CLOUD} at="-34 20 1.4, -96 28 2, 92 24 -1.8" fill="#FFFC" />
       <Water y={44} colors="#5DB4CE #1B6CA0" />
       <Shapes d={WAVE} at="-92 76 2.2, -4 76 3.7, 92 76 2.4" fill="#F4FCFA" />
-      <Shapes d={WAVE} at="-94 78 2.1, -7 78 3.5, 90 78 2.3" fill="#1E7FB0" />
+      <Gradient
+        d={repeatPath(WAVE, '-94 78 2.1, -7 78 3.5, 90 78 2.3')}
+        colors="#38ACC8 #14568E"
+      />
+      <Scatter d={DOT} count={12} area="42 62 21 32" size={1} fill="#FFF" />
       <Hills y="72 77 70 77 71 78 70 76 71" colors="#E8F8F6 #E8F8F6" />
       <Hills y="75 78 73 78 74 79 73 77 74" colors="#35A5BE #17679A" />
       <Hills y="90 85 92 86 92 85 91 86" colors="#15598E #0E3F70" />
@@ -161,18 +167,22 @@ export const WATER_SCENES = {
   ),
   rain: (
     <>
-      <Backdrop colors="#4A6580 #A2BCC4 #A2BCC4" />
-      <Shapes
-        d={CLOUD}
-        at="-92 28 3.6, 34 26 -3, 104 32 3, -40 22 2.4"
-        fill="#8AA3B8"
+      <Backdrop colors="#46627E #B0C8CC #B0C8CC" />
+      <Gradient
+        d={repeatPath(CLOUD, '-100 30 3.6, -28 28 3.2, 36 22 -3, 104 32 3')}
+        colors="#DCE8EE #7E98AA"
       />
-      <Hills y="58 50 64 54 62 52" colors="#62908F #9DBDBA" />
-      <Water y={70} colors="#7FA8B2 #2B5468" />
-      <Scatter d={RAIN} count={90} area="30 86" size={1.3} fill="#FFF8" />
-      <Shapes d={CLOUD} at="-2 36 3.5" fill="#E6EFF2" />
-      <Shapes d={DROP} at="-19 50 .7, 0 58 .9, 17 48 .7" fill="#E6F6FC" />
-      <Ripples at="-2 86 2, 36 77 .9, -38 77 .8, -84 88 1.6, 88 86 1.5" />
+      <Hills y="52 44 60 48 58 46" colors="#56868A #9DBDBA" />
+      <Water y={66} colors="#7FA8B2 #21485E" />
+      <Ripples at="0 82 2.6, 36 72 .8, -38 92, -84 82 1.6, 88 86 1.5" />
+      <Shapes d="M-10 -6L0 -22L10 -6Z" at="0 81 1.3" fill="#FFDF94" />
+      <Shapes
+        d="M-18 -12L0 -7L18 -12L10 1L-10 1Z"
+        at="0 81 1.3"
+        fill="#F5B246"
+      />
+      <Shapes d="M0 -22L8 -9.2L18 -12L10 1L0 -7Z" at="0 81 1.3" fill="#A503" />
+      <Scatter d={RAIN} count={130} area="24 92" size={1.2} fill="#FFF8" />
     </>
   ),
   river: (
