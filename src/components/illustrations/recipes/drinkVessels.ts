@@ -8,6 +8,7 @@ import {
   transformLayers,
   type Layer,
 } from './layers';
+import { GLAZES } from './palette';
 
 /** The foreshortened surface of a drink that is seen from the side. */
 function drawDrinkSurface(
@@ -30,13 +31,16 @@ export function drawCup({ glaze, foodColor, toppings }: Serving): Layer[] {
     placeInRing(1, 29, 28),
   );
   return [
-    ...addShadow([{ path: createCircle(43), color: glaze.well }], 2.6),
+    ...addShadow([{ path: createCircle(43), color: glaze.rim }], 2.6),
     {
       path: repeatPath('M-2 0Q0-2 2.4 0Q0 2-2 0Z', placeInRing(32, 38.5)),
       color: glaze.pattern,
     },
-    ...addShadow([{ path: createCircle(32) + handle, color: glaze.rim }], 4),
-    { path: createCircle(29.2), color: '#FFFAEE' },
+    ...addShadow(
+      [{ path: createCircle(32) + handle, color: GLAZES.ivory.rim }],
+      4,
+    ),
+    { path: createCircle(29.2), color: GLAZES.ivory.well },
     ...drawLiquid(foodColor, 26.5),
     ...toppings,
   ];

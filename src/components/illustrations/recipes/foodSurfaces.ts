@@ -15,6 +15,8 @@ export type Serving = {
   toppings: Layer[];
 };
 
+const SHEEN = '#FFE58A';
+
 /** The rim's shadow and a reflection, on a surface of radius 100. */
 const LIQUID_SHADING: Layer[] = [
   {
@@ -38,8 +40,8 @@ export function drawLiquid(color: string | null, radius: number): Layer[] {
     { path: createCircle(radius), color },
     {
       path: createIrregularCircle(radius * 0.72, 5, 9),
-      color: HIGHLIGHT,
-      opacity: 0.12,
+      color: SHEEN,
+      opacity: 0.16,
     },
     ...repeatLayers(LIQUID_SHADING, [[0, 0, 0, radius / 100]]),
   ];
@@ -54,8 +56,8 @@ export function drawMound(color: string | null): Layer[] {
       { path: createIrregularCircle(32, 3.4, 40), color },
       {
         path: createIrregularCircle(22, 5, 11),
-        color: HIGHLIGHT,
-        opacity: 0.14,
+        color: SHEEN,
+        opacity: 0.16,
       },
     ],
     1.6,

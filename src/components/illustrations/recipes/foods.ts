@@ -1,15 +1,24 @@
 import {
   createCircle,
   createIrregularCircle,
+  getNoise,
   placeInDisc,
   placeInRing,
   repeatPath,
+  type Placement,
 } from './geometry';
 import { FOOD_SHADOW, HIGHLIGHT, type Layer } from './layers';
 
 const DOT = 'M-.1 0L.1 0';
 const DASH = 'M-.6 0L.6 0';
-const SPOT = 'M-2 0Q-2-1.6 0-1.3Q2.6-1.6 2.4 .2Q2 1.6 0 1.2Q-2 1.8-2 0Z';
+const BLISTERS = placeInDisc(17, 23, 4).map(
+  ([x, y, angleDeg], index): Placement => [
+    x,
+    y,
+    angleDeg,
+    0.4 + getNoise(index) * 1.2,
+  ],
+);
 
 /** One piece of each food, centred on the origin, in a bowl of radius 44. */
 export const FOODS = {
@@ -82,7 +91,13 @@ export const FOODS = {
       opacity: 0.8,
     },
   ],
-  shred: [{ path: 'M-5 0Q0-3 5 .5', color: '#F3EDA8', strokeWidth: 1.5 }],
+  shred: [
+    {
+      path: 'M-6 1Q-5-2-2.6-1.6Q-1-3.6 1-2.2Q4-3 6.4 .4Q3-.2 1 1.2Q-2 0-6 1Z',
+      color: '#F4F0B4',
+      strokeWidth: 0.4,
+    },
+  ],
   asparagus: [
     {
       path: 'M-8-1.2L2-1.1Q5-3 9.5 0Q5 3 2 1.1L-9 1.2Z',
@@ -103,6 +118,14 @@ export const FOODS = {
     },
     { path: 'M10-2C7 7-7 7-10-2', color: '#C98B33', strokeWidth: 1.1 },
   ],
+  stewedWedge: [
+    {
+      path: 'M-8-2Q0-1 8-2C6 6.4-6 6.4-8-2Z',
+      color: '#F2C468',
+      strokeWidth: 2,
+    },
+    { path: 'M-8-2Q0-1 8-2Q0 4.6-8-2Z', color: '#FDE7AC', strokeWidth: 1 },
+  ],
   gourdSlice: [
     { path: createIrregularCircle(6.4, 1.4, 14), color: '#5F9842' },
     { path: createCircle(5.1), color: '#E6F0BB' },
@@ -114,12 +137,15 @@ export const FOODS = {
   ],
   karelaRing: [
     {
-      path: repeatPath('M-1 0L1 0', placeInRing(12, 5.2)),
-      color: '#4F7A2B',
-      strokeWidth: 3,
+      path: repeatPath(DOT, placeInRing(14, 6.4)),
+      color: '#55792B',
+      strokeWidth: 3.4,
     },
-    { path: createCircle(5.2), color: '#D3C468' },
-    { path: createIrregularCircle(3, 1.8, 7), color: '#8A5A22' },
+    { path: createIrregularCircle(6.4, 1, 10), color: '#DDC662' },
+    {
+      path: repeatPath('M0 0Q2-1.8 3 0Q2 1.8 0 0Z', placeInRing(5, 1.2)),
+      color: '#A9702A',
+    },
   ],
   roastWedge: [
     {
@@ -148,23 +174,19 @@ export const FOODS = {
     },
   ],
   makhana: [
-    { path: createIrregularCircle(6, 1.4, 9), color: '#E9D3A4' },
-    { path: createCircle(4.7, -0.4, -0.4), color: '#FFF8E6' },
-    {
-      path: 'M1 2L2.4 1.2M-2.6-1.4L-2.4-1.2M2.6-2L2.8-2',
-      color: '#A66A32',
-      strokeWidth: 0.9,
-    },
+    { path: createIrregularCircle(5.8, 1.4, 9), color: '#E6CC98' },
+    { path: createCircle(4.6, -0.3, -0.3), color: '#FFF6DF' },
+    { path: 'M1.6 3.8Q2.6 2.4 4.4 1.4Q4 3.8 1.6 3.8Z', color: '#B27A3E' },
   ],
   dhokla: [
-    { path: 'M-12 0L0-12L12 0L0 12Z', color: '#E7B232', strokeWidth: 3 },
+    { path: 'M-14 0L1-15L16 0L1 15Z', color: '#E7B232', strokeWidth: 1.6 },
     {
-      path: 'M-10.5 0L0-10.5L10.5 0L0 10.5Z',
+      path: 'M-11.5 0L1-12.5L13.5 0L1 12.5Z',
       color: '#FBDA62',
       strokeWidth: 2.4,
     },
     {
-      path: repeatPath(DOT, placeInDisc(14, 8, 2)),
+      path: repeatPath(DOT, placeInDisc(16, 9.5, 2)),
       color: '#E3AE30',
       strokeWidth: 0.8,
     },
@@ -177,19 +199,14 @@ export const FOODS = {
       opacity: 0.25,
     },
     {
-      path: repeatPath(SPOT, placeInDisc(13, 23, 4)),
-      color: '#BC7527',
-      strokeWidth: 1.8,
+      path: repeatPath(createIrregularCircle(3.2, 3, 7), BLISTERS),
+      color: '#C4802F',
       opacity: 0.35,
     },
     {
-      path: repeatPath(DASH, [
-        ...placeInDisc(13, 23, 4),
-        ...placeInDisc(11, 24, 9),
-      ]),
-      color: '#8F5220',
-      strokeWidth: 1.2,
-      opacity: 0.7,
+      path: repeatPath(createIrregularCircle(1.4, 2, 7), BLISTERS),
+      color: '#94531D',
+      opacity: 0.6,
     },
   ],
   foldedPancake: [

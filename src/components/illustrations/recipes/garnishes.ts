@@ -1,4 +1,4 @@
-import { createIrregularCircle } from './geometry';
+import { createCircle } from './geometry';
 import { HIGHLIGHT, type Layer } from './layers';
 
 /** One piece of each garnish. A leaf has its stalk at the origin. */
@@ -15,7 +15,7 @@ export const GARNISHES = {
     },
   ],
   curryLeaf: [
-    { path: 'M0 0C3-4 8-3.4 13 0C8 3.4 3 4 0 0Z', color: '#2E7039' },
+    { path: 'M0 0C3-4 8-3.4 13 0C8 3.4 3 4 0 0Z', color: '#337D40' },
     { path: 'M0 0L10.5 0', color: '#86BE73', strokeWidth: 0.45 },
   ],
   mint: [
@@ -32,7 +32,7 @@ export const GARNISHES = {
   dill: [
     {
       path: 'M0 0L13 0M7-4.5L2.5 0L7 4.5M10-3.6L6 0L10 3.6M12-2L9.3 0L12 2M5-2.5L5-4.8M5 2.5L5 4.8',
-      color: '#35783C',
+      color: '#428C46',
       strokeWidth: 0.65,
     },
   ],
@@ -129,11 +129,19 @@ export const GARNISHES = {
     },
   ],
   ghee: [
-    { path: createIrregularCircle(9, 5, 9), color: '#F3B426', opacity: 0.9 },
     {
-      path: 'M-5.6-1Q-5-4.6-1.5-5.4',
+      path:
+        'M-13 3C-15-6-6-8-2-8C3-13 13-9 11-2C16 4 9 10 3 7C-2 12-11 10-13 3Z' +
+        createCircle(2, 16, -9) +
+        createCircle(1.4, -15, 11) +
+        createCircle(1.1, 9, 13),
+      color: '#F3B426',
+      opacity: 0.7,
+    },
+    {
+      path: 'M-10.6 0Q-10-4.4-5.6-5.4',
       color: HIGHLIGHT,
-      strokeWidth: 1,
+      strokeWidth: 0.9,
       opacity: 0.6,
     },
   ],

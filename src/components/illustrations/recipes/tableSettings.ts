@@ -13,13 +13,13 @@ const SIDE_VIEW_SETTING: TableSetting = {
   roundProp: 'translate(43 36) scale(1.1)',
 };
 const LEFT_CLOTH_SETTING: TableSetting = {
-  cloth: 'translate(-44 -26) rotate(-18)',
+  cloth: 'translate(-72 -44) rotate(-18) scale(1.5)',
   longProp: 'translate(-44 43) rotate(-42)',
   roundProp: 'translate(45 -43)',
 };
 const RIGHT_CLOTH_SETTING: TableSetting = {
-  cloth: 'translate(44 32) rotate(14)',
-  longProp: 'translate(44 -42) rotate(-42)',
+  cloth: 'translate(62 58) rotate(14) scale(1.5)',
+  longProp: 'translate(45 -39) rotate(-42)',
   roundProp: 'translate(-44 44)',
 };
 

@@ -50,7 +50,7 @@ function placeInCrescent(
 ): Placement[] {
   return Array.from({ length: count }, (_, index) => [
     ...getPolarPoint(
-      radius * (0.5 + getNoise(seed + index) * 0.32),
+      radius * (0.48 + (index % 2) * 0.2 + getNoise(seed + index) * 0.14),
       -80 + (index * 150) / count,
     ),
     getNoise(seed * 3 + index) * 360,
@@ -79,7 +79,7 @@ function getPlacements(
     case 'heap':
       return placeInDisc(count, radius * 0.32, seed);
     case 'ring':
-      return placeInRing(count, Math.min(count * 4, 22), seed * 20);
+      return placeInRing(count, Math.min(count * 4, 22.5), seed * 20);
     case 'rosette':
       return placeInRing(count + 1, 1, seed * 50).slice(1);
     case 'crescent':

@@ -4,11 +4,11 @@ export const BREAKFASTS: Record<string, Dish> = {
   'cardamom-stewed-apples': {
     backdrop: 'rose',
     vessel: ['bowl', 'celadon'],
-    foodColor: '#D9963F',
+    foodColor: '#CE8733',
     toppings: [
-      ['fruitSlice', 'ring', 8, '#F3CB78'],
-      ['fruitSlice', 'heap', 3],
-      ['driedFruit', 'scatter', 8],
+      ['stewedWedge', 'ring', 7, '#E8B052'],
+      ['stewedWedge', 'scatter', 9],
+      ['driedFruit', 'scatter', 7],
       ['cinnamon', 'centre'],
     ],
     sideProps: ['cinnamon', 'apple'],
@@ -40,10 +40,10 @@ export const BREAKFASTS: Record<string, Dish> = {
   'date-almond-porridge': {
     backdrop: 'butter',
     vessel: ['bowl', 'indigo'],
-    foodColor: '#E6CFA3',
+    foodColor: '#E0C392',
     toppings: [
-      ['flake', 'cover', 70],
-      ['driedFruit', 'crescent', 11],
+      ['flake', 'cover', 70, '#F1DEB8'],
+      ['driedFruit', 'crescent', 10],
       ['almond', 'fan', 5],
       ['groundSpice', 'heap', 14],
     ],

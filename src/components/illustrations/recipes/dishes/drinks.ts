@@ -2,13 +2,12 @@ import type { Dish } from '../drawDish';
 
 export const DRINKS: Record<string, Dish> = {
   'cumin-coriander-fennel-tea': {
-    backdrop: 'mint',
-    vessel: ['cup', 'porcelain'],
-    foodColor: '#E2B04A',
+    backdrop: 'butter',
+    vessel: ['cup', 'teal'],
+    foodColor: '#E8B440',
     toppings: [
-      ['longSeed', 'crescent', 11],
-      ['longSeed', 'crescent', 10, '#77883A'],
-      ['lentil', 'scatter', 5, '#B98439'],
+      ['grain', 'crescent', 12, '#FCE7A8'],
+      ['dill', 'rosette', 1],
     ],
     sideProps: ['dill', 'cumin'],
   },
@@ -42,12 +41,12 @@ export const DRINKS: Record<string, Dish> = {
   'coriander-seed-cooler': {
     backdrop: 'mint',
     vessel: ['glass', 'teal'],
-    foodColor: '#D9DB8A',
+    foodColor: '#E3DC94',
     toppings: [
       ['grain', 'scatter', 10, '#AD8445'],
       ['mint', 'rosette', 3],
     ],
-    sideProps: ['mint', 'coriander'],
+    sideProps: ['mint', 'grain'],
   },
   'spiced-takra': {
     backdrop: 'sky',
@@ -70,9 +69,9 @@ export const DRINKS: Record<string, Dish> = {
     sideProps: ['ginger', 'turmeric'],
   },
   'barley-sattu-cooler': {
-    backdrop: 'butter',
+    backdrop: 'sky',
     vessel: ['glass', 'indigo'],
-    foodColor: '#DDBE8A',
+    foodColor: '#E2C493',
     toppings: [['groundSpice', 'scatter', 20]],
     sideProps: ['wheat', 'cardamom'],
   },

@@ -24,12 +24,13 @@ export const SWEETS: Record<string, Dish> = {
   },
   'carrot-halwa': {
     backdrop: 'sky',
-    vessel: ['bowl', 'brass'],
-    foodColor: '#C94A17',
+    vessel: ['plate', 'brass'],
+    foodColor: '#D4561B',
     toppings: [
-      ['shred', 'scatter', 70, '#E56A1F'],
-      ['coconut', 'cover', 110, '#F58F38'],
-      ['almond', 'heap', 5],
+      ['rice', 'cover', 150, '#EC7626'],
+      ['rice', 'scatter', 60, '#F9993F'],
+      ['almond', 'ring', 6],
+      ['almond', 'heap', 3],
     ],
     sideProps: ['carrot', 'cardamom'],
   },
