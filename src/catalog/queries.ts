@@ -1,4 +1,5 @@
 import { filterByType } from '../domain/content';
+import type { Dosha, Season } from '../types/ayurveda';
 import type { ContentItem, ContentOfType, ContentType } from '../types/content';
 import { catalog } from '.';
 
@@ -25,4 +26,12 @@ export function getItem<Type extends ContentType>(
     throw new RangeError(`The catalog has no ${type} with id "${id}"`);
   }
   return item as ContentOfType<Type>;
+}
+
+export function getDoshaName(dosha: Dosha): string {
+  return catalog.doshaTexts[dosha].name;
+}
+
+export function getSeasonName(season: Season): string {
+  return catalog.seasonTexts[season].name;
 }

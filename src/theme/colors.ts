@@ -12,6 +12,7 @@ export type ToneName = Dosha | 'primary' | 'neutral' | 'danger';
 export interface ThemeColors {
   primary: string;
   primaryTint: string;
+  primaryBorder: string;
   onPrimary: string;
   background: string;
   surface: string;
@@ -42,6 +43,7 @@ export const lightTheme: Theme = {
   colors: {
     primary: '#0D614E',
     primaryTint: '#E8F3EF',
+    primaryBorder: '#9FC8BB',
     onPrimary: '#FFFFFF',
     background: '#FDFDFB',
     surface: '#FFFFFF',
@@ -77,6 +79,7 @@ export const darkTheme: Theme = {
   colors: {
     primary: '#6FD0B2',
     primaryTint: '#17362E',
+    primaryBorder: '#37705F',
     onPrimary: '#0A1714',
     background: '#0A1714',
     surface: '#12231F',
@@ -124,5 +127,6 @@ export const gradients = {
   hero: ['#0F3D34', '#0D614E', '#14937A'],
   button: ['#0D614E', '#11806A'],
   quote: ['#0F3D34', '#0D614E'],
+  nightSky: ['#0A2230', '#1D4757'],
   player: ['#0B342B', '#0D4A3C', '#08241E'],
 } as const;

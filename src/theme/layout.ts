@@ -18,6 +18,7 @@ export const radii = {
 export const sizes = {
   touchTarget: 44,
   button: 52,
+  header: 56,
   /** Windows narrower than this use `spacing.screenCompact`. */
   compactWidth: 360,
   maxContentWidth: 600,

@@ -1,6 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { catalog } from '../../catalog';
-import { getDailyPicks, type PickRequest } from '../../domain/dailyPick';
+import {
+  getDailyPick,
+  getDailyPicks,
+  type PickRequest,
+} from '../../domain/dailyPick';
+import { listDates } from '../../domain/localDate';
 import { selectHemisphere, selectLocalDate, selectTimeOfDay } from './calendar';
 import { selectLifetimeUnlocked, selectPrimaryDosha } from './profile';
 
@@ -25,4 +30,12 @@ export const selectPickRequest = createSelector(
 export const selectDailyPicks = createSelector(
   [selectPickRequest],
   getDailyPicks,
+);
+
+/** Today and the next six days. */
+export const selectWeekAhead = createSelector([selectPickRequest], request =>
+  listDates(request.localDate, 7).map(localDate => ({
+    localDate,
+    recipe: getDailyPick('recipe', { ...request, localDate }).item,
+  })),
 );

@@ -32,15 +32,21 @@ export function launchApp(): AppThunk {
   };
 }
 
-function refreshCalendar(): AppThunk {
+/** Never rejects: `launch.status` reports a failed read of the new date's ritual. */
+export function refreshCalendar(): AppThunk {
   return (dispatch, getState, { clock, database }) => {
     dispatch(clockRead(clock.toLocalTime(clock.getNowMs())));
-    return database.runExclusive(async () => {
-      const ritualDate = selectRitualDate(getState());
-      if (ritualDate !== getState().ritual.date) {
+    const ritualDate = selectRitualDate(getState());
+    if (ritualDate === getState().ritual.date) {
+      return Promise.resolve();
+    }
+    return database
+      .runExclusive(async () => {
         dispatch(ritualDateChanged(await readRitual(database, ritualDate)));
-      }
-    });
+      })
+      .catch(() => {
+        dispatch(launchFailed('readFailed'));
+      });
   };
 }
 

@@ -1,0 +1,69 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes } from '../theme/layout';
+import { useTheme } from '../theme/useTheme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { CheckIndicator } from './CheckIndicator';
+import { Touchable } from './Touchable';
+
+interface Props {
+  /** Titles are unique. */
+  items: readonly { title: string; detail: string }[];
+}
+
+/** Items to tick off. The ticks last while the screen is open. */
+export function Checklist({ items }: Props): ReactElement {
+  const { colors } = useTheme();
+  const [checkedByTitle, setCheckedByTitle] = useState<Record<string, boolean>>(
+    {},
+  );
+  return (
+    <Card style={styles.card}>
+      {items.map(({ title, detail }, index) => {
+        const isChecked = checkedByTitle[title] ?? false;
+        return (
+          <Touchable
+            key={title}
+            role="checkbox"
+            aria-checked={isChecked}
+            onPress={() =>
+              setCheckedByTitle({ ...checkedByTitle, [title]: !isChecked })
+            }
+            style={[
+              styles.row,
+              index > 0 && styles.dividedRow,
+              { borderColor: colors.border },
+            ]}
+          >
+            <CheckIndicator isChecked={isChecked} />
+            <View style={styles.texts}>
+              <AppText
+                variant="bodyMedium"
+                color={isChecked ? colors.textMuted : undefined}
+                style={isChecked && styles.checkedTitle}
+              >
+                {title}
+              </AppText>
+              <AppText variant="detail">{detail}</AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 2, gap: 0 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: sizes.touchTarget,
+    paddingVertical: 8,
+  },
+  dividedRow: { borderTopWidth: 1 },
+  texts: { flex: 1 },
+  checkedTitle: { textDecorationLine: 'line-through' },
+});

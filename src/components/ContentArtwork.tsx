@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import type { Herb, Recipe, Technique, Track } from '../types/content';
+import { HerbArtwork } from './illustrations/herbs/HerbArtwork';
+import { RecipeArtwork } from './illustrations/recipes/RecipeArtwork';
+import { Scene } from './illustrations/scenes/Scene';
+import { TechniqueArtwork } from './illustrations/TechniqueArtwork';
+
+export type IllustratedItem = Technique | Track | Recipe | Herb;
+
+interface Props {
+  item: IllustratedItem;
+}
+
+/** Fills its parent. */
+export function ContentArtwork({ item }: Props): ReactElement {
+  switch (item.type) {
+    case 'technique':
+      return <TechniqueArtwork techniqueId={item.id} />;
+    case 'meditation':
+    case 'episode':
+      return <Scene sceneId={item.scene} />;
+    case 'recipe':
+      return <RecipeArtwork recipeId={item.id} />;
+    case 'herb':
+      return <HerbArtwork herbId={item.id} />;
+  }
+}

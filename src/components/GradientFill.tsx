@@ -1,0 +1,56 @@
+import { memo, useId, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+
+interface Props {
+  colors: readonly string[];
+  /** One per colour. */
+  opacities?: readonly number[];
+  direction?: keyof typeof END_POINTS;
+}
+
+const END_POINTS = {
+  horizontal: { x2: 1, y2: 0 },
+  vertical: { x2: 0, y2: 1 },
+  diagonal: { x2: 1, y2: 1 },
+};
+
+/** Fills its parent, behind later siblings. */
+export const GradientFill = memo(
+  ({ colors, opacities, direction = 'diagonal' }: Props): ReactElement => {
+    const gradientId = useId();
+    return (
+      <View aria-hidden style={styles.fill}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox="0 0 1 1"
+          preserveAspectRatio="none"
+        >
+          <Defs>
+            <LinearGradient
+              id={gradientId}
+              x1={0}
+              y1={0}
+              {...END_POINTS[direction]}
+            >
+              {colors.map((color, index) => (
+                <Stop
+                  key={index}
+                  stopOpacity={opacities?.[index] ?? 1}
+                  offset={index / (colors.length - 1)}
+                  stopColor={color}
+                />
+              ))}
+            </LinearGradient>
+          </Defs>
+          <Rect width={1} height={1} fill={`url(#${gradientId})`} />
+        </Svg>
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  fill: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { IconComponent } from '../types/icon';
+
+interface Props {
+  icon: IconComponent;
+  color: string;
+  size?: number;
+}
+
+/** Decorative: the text or control beside it carries the meaning. */
+export function Icon({ icon: Glyph, color, size = 20 }: Props): ReactElement {
+  return (
+    <View aria-hidden>
+      <Glyph size={size} color={color} strokeWidth={1.9} />
+    </View>
+  );
+}

@@ -1,0 +1,109 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import { onDarkColors } from '../../theme/colors';
+import { sizes } from '../../theme/layout';
+
+interface Props {
+  /** The accessible name. */
+  label: string;
+  /** 0-1. */
+  fraction: number;
+  /** What a screen reader says, such as "70%". */
+  valueText: string;
+  /** How far one screen-reader swipe moves `fraction`. */
+  step: number;
+  onDrag?: (fraction: number) => void;
+  /** A tap, a swipe or the end of a drag. */
+  onCommit(fraction: number): void;
+}
+
+const THUMB_SIZE = 18;
+const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+function clampFraction(fraction: number): number {
+  return Math.min(1, Math.max(0, fraction));
+}
+
+export function Slider({
+  label,
+  fraction,
+  valueText,
+  step,
+  onDrag,
+  onCommit,
+}: Props): ReactElement {
+  const [width, setWidth] = useState(1);
+  const [dragFraction, setDragFraction] = useState<number | null>(null);
+  const panGesture = usePanGesture({
+    runOnJS: true,
+    activeOffsetX: [-4, 4],
+    onUpdate: ({ x }) => {
+      setDragFraction(clampFraction(x / width));
+      onDrag?.(clampFraction(x / width));
+    },
+    onDeactivate: ({ x }) => {
+      setDragFraction(null);
+      onCommit(clampFraction(x / width));
+    },
+  });
+  const tapGesture = useTapGesture({
+    runOnJS: true,
+    onActivate: ({ x }) => onCommit(clampFraction(x / width)),
+  });
+  const gesture = useCompetingGestures(panGesture, tapGesture);
+  const percent = (dragFraction ?? fraction) * 100;
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        role="slider"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={Math.round(percent)}
+        aria-valuetext={valueText}
+        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          onCommit(
+            clampFraction(
+              fraction +
+                (nativeEvent.actionName === 'increment' ? step : -step),
+            ),
+          )
+        }
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+        style={styles.target}
+      >
+        <View style={styles.track}>
+          <View style={[styles.fill, { width: `${percent}%` }]} />
+        </View>
+        <View style={[styles.thumb, { left: `${percent}%` }]} />
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: {
+    height: sizes.touchTarget,
+    justifyContent: 'center',
+    marginHorizontal: THUMB_SIZE / 2,
+  },
+  track: { height: 5, borderRadius: 3, backgroundColor: onDarkColors.track },
+  fill: { height: 5, borderRadius: 3, backgroundColor: onDarkColors.accent },
+  thumb: {
+    position: 'absolute',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginLeft: -THUMB_SIZE / 2,
+    borderRadius: THUMB_SIZE / 2,
+    backgroundColor: onDarkColors.highlight,
+  },
+});

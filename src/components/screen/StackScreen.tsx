@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { ScreenContent, type ScreenChildren } from './ScreenContent';
+import { ScreenFooter } from './ScreenFooter';
+import { ScreenFrame } from './ScreenFrame';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+export interface StackScreenProps extends ScreenHeaderProps {
+  children: ScreenChildren;
+  /** Fills the screen behind everything else. */
+  background?: ReactNode;
+  footer?: ReactNode;
+  hidesNowPlaying?: boolean;
+  /** A new value remounts the content, scrolled to the top. */
+  contentKey?: string | number;
+}
+
+/** A screen with a back button, a centred title, scrolling content and an optional footer. */
+export function StackScreen({
+  children,
+  background,
+  footer,
+  hidesNowPlaying,
+  contentKey,
+  ...headerProps
+}: StackScreenProps): ReactElement {
+  const { horizontalPadding, topInset, bottomInset } = useScreenLayout();
+  return (
+    <ScreenFrame>
+      {background}
+      <View
+        style={{ paddingTop: topInset, paddingHorizontal: horizontalPadding }}
+      >
+        <ScreenHeader {...headerProps} />
+      </View>
+      <ScreenContent
+        key={contentKey}
+        bottomClearance={footer ? 0 : bottomInset}
+      >
+        {children}
+      </ScreenContent>
+      <ScreenFooter hidesNowPlaying={hidesNowPlaying}>{footer}</ScreenFooter>
+    </ScreenFrame>
+  );
+}
