@@ -1,0 +1,113 @@
+import IconBasket from '@tabler/icons-react-native/IconBasket';
+import IconClock from '@tabler/icons-react-native/IconClock';
+import IconUsers from '@tabler/icons-react-native/IconUsers';
+import type { ReactElement } from 'react';
+import { getDoshaName, getItem } from '../../catalog/queries';
+import { AccessGate } from '../../components/AccessGate';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Cautions } from '../../components/Cautions';
+import { Checklist } from '../../components/Checklist';
+import { ContentArtwork } from '../../components/ContentArtwork';
+import { ContentCard } from '../../components/ContentCard';
+import { DoshaChip } from '../../components/DoshaChip';
+import { DOSHA_ICONS } from '../../components/doshaIcons';
+import { FactRow } from '../../components/FactRow';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { NumberedSteps } from '../../components/NumberedSteps';
+import { DetailScreen } from '../../components/screen/DetailScreen';
+import { SeasonChips } from '../../components/SeasonChips';
+import { Section } from '../../components/Section';
+import { WrapRow } from '../../components/WrapRow';
+import { capitalizeText, formatList, formatMinutes } from '../../domain/format';
+import { formatQuantity } from '../../domain/shoppingList';
+import type { ScreenProps } from '../../types/routes';
+
+export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactElement {
+  const recipe = getItem('recipe', route.params.recipeId);
+  const ingredients = recipe.ingredients.map(ingredient => ({
+    title: capitalizeText(
+      ingredient.preparation
+        ? `${ingredient.name}, ${ingredient.preparation}`
+        : ingredient.name,
+    ),
+    detail: formatQuantity(ingredient),
+  }));
+
+  return (
+    <AccessGate item={recipe}>
+      <DetailScreen
+        artwork={<ContentArtwork item={recipe} />}
+        overline={recipe.meal}
+        title={recipe.title}
+        summary={recipe.body}
+      >
+        <WrapRow>
+          {recipe.doshas.map(dosha => (
+            <DoshaChip key={dosha} dosha={dosha} />
+          ))}
+          <SeasonChips seasons={recipe.seasons} />
+        </WrapRow>
+        <FactRow
+          facts={[
+            {
+              icon: IconClock,
+              label: 'Total time',
+              value: formatMinutes(recipe.durationSec),
+            },
+            {
+              icon: IconUsers,
+              label: recipe.servings === 1 ? 'Serving' : 'Servings',
+              value: String(recipe.servings),
+            },
+            {
+              icon: IconBasket,
+              label: 'Ingredients',
+              value: String(ingredients.length),
+            },
+          ]}
+        />
+        <Section title="What you need">
+          <Checklist items={ingredients} />
+          <Notice
+            tone="neutral"
+            title={
+              recipe.allergens.length > 0
+                ? `Contains ${formatList(recipe.allergens)}`
+                : 'No common allergens'
+            }
+            lines={[
+              'If you have an allergy, check the label of each ingredient too.',
+            ]}
+          />
+          <Cautions cautions={recipe.cautions} />
+        </Section>
+        <Section title="Method">
+          <NumberedSteps steps={recipe.steps} />
+        </Section>
+        <Section title="Why it suits">
+          <AppText>{`In Ayurveda's terms this dish is ${formatList(recipe.tastes)}.`}</AppText>
+          <Card>
+            {recipe.doshaNotes.map(({ dosha, text }) => (
+              <ListRow
+                key={dosha}
+                icon={DOSHA_ICONS[dosha]}
+                tone={dosha}
+                title={getDoshaName(dosha)}
+                detail={text}
+              />
+            ))}
+          </Card>
+        </Section>
+        {recipe.herbIds.length > 0 && (
+          <Section title="Herbs in this recipe">
+            {recipe.herbIds.map(herbId => (
+              <ContentCard key={herbId} item={getItem('herb', herbId)} />
+            ))}
+          </Section>
+        )}
+      </DetailScreen>
+    </AccessGate>
+  );
+}
