@@ -1,0 +1,1 @@
+export { createFakeFileSharing as createBrowserFileSharing } from '../fakes/fakeFileSharing';

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { createRoot } from 'react-dom/client';
+import { App } from '../src/App';
+import { systemClock } from '../src/services/native/systemClock';
+import { createBrowserServices } from './browser/createBrowserServices';
+import { PhoneInsetsProvider } from './preview/PhoneInsetsProvider';
+import { PreviewPage } from './preview/PreviewPage';
+import {
+  applyClockSetting,
+  applyDeviceSettings,
+  readPreviewSettings,
+} from './preview/previewSettings';
+import { seedScenario } from './preview/seedScenario';
+
+const MIN_CONTROL_PANEL_WIDTH = 900;
+
+async function createPage(): Promise<ReactElement> {
+  const settings = readPreviewSettings();
+  if (window.innerWidth >= MIN_CONTROL_PANEL_WIDTH) {
+    return <PreviewPage />;
+  }
+  const services = createBrowserServices(
+    `sandhya-${settings.scenario}`,
+    systemClock,
+  );
+  window.previewServices = services;
+  applyClockSetting(services, settings);
+  applyDeviceSettings(services, settings);
+  await seedScenario(settings.scenario, services);
+  return (
+    <App
+      services={services}
+      InsetsProvider={
+        settings.insets === 'phone' ? PhoneInsetsProvider : undefined
+      }
+    />
+  );
+}
+
+const root = createRoot(document.getElementById('root') as HTMLElement);
+createPage().then(
+  page => root.render(page),
+  error =>
+    root.render(<p role="alert">{`The preview did not start. ${error}`}</p>),
+);
