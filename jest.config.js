@@ -13,7 +13,10 @@ module.exports = {
   roots: ['src', 'dev', 'scripts', 'test'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60000,
-  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    './test/helpers/setupJest.ts',
+  ],
   transform: {
     '\\.m4a$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },

@@ -1,0 +1,29 @@
+import { defineConfig } from '@playwright/test';
+import { findChromiumPath } from './scripts/findChromiumPath';
+
+const port = Number(process.env.PREVIEW_PORT ?? 4173);
+const VITE_CONFIG = '--config dev/vite.config.mts --logLevel warn';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  testMatch: '*.{spec,tour}.ts',
+  outputDir: 'build/playwright',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${port}`,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'Europe/London',
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: findChromiumPath() },
+  },
+  webServer: {
+    command: `npx vite build ${VITE_CONFIG} && npx vite preview ${VITE_CONFIG} --strictPort --port ${port}`,
+    cwd: __dirname,
+    url: `http://127.0.0.1:${port}`,
+    timeout: 180_000,
+  },
+});
