@@ -1,12 +1,54 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-/** The purchase attempt in progress. It is never stored: ownership is in the profile. */
-const initialState: { status: 'none' | 'pending' | 'failed' } = {
-  status: 'none',
+/** Why the last Buy or Restore did not unlock. */
+export type PurchaseOutcome =
+  | 'awaitingApproval'
+  | 'cancelled'
+  | 'refused'
+  | 'unreachable'
+  | 'notOwned'
+  | 'saveFailed';
+
+interface PurchaseAttempt {
+  request: 'buy' | 'restore' | null;
+  outcome: PurchaseOutcome | null;
+  /** True after a cancelled or refused Buy. An unreachable store leaves it unchanged. */
+  hasFailed: boolean;
+}
+
+const initialState: PurchaseAttempt = {
+  request: null,
+  outcome: null,
+  hasFailed: false,
 };
 
+/** Never stored: ownership is in the profile. */
 export const purchaseSlice = createSlice({
   name: 'purchase',
   initialState,
-  reducers: {},
+  reducers: {
+    requestStarted(state, action: PayloadAction<'buy' | 'restore'>) {
+      state.request = action.payload;
+      state.outcome = null;
+    },
+    requestEnded(state, { payload: outcome }: PayloadAction<PurchaseOutcome>) {
+      state.request = null;
+      state.outcome = outcome;
+      state.hasFailed ||= outcome === 'cancelled' || outcome === 'refused';
+    },
+    outcomeDismissed(state) {
+      // An approval is still outstanding after the user leaves the screen.
+      if (state.outcome !== 'awaitingApproval') {
+        state.outcome = null;
+      }
+    },
+    purchaseCompleted: () => initialState,
+  },
 });
+
+export const {
+  requestStarted,
+  requestEnded,
+  outcomeDismissed,
+  purchaseCompleted,
+} = purchaseSlice.actions;

@@ -1,30 +1,69 @@
 import type { OwnershipEvent } from '../../services/BillingService';
+import {
+  purchaseCompleted,
+  requestEnded,
+  requestStarted,
+} from '../slices/purchaseSlice';
 import type { AppThunk } from '../store';
 import { updateProfile } from './profile';
 
-function applyOwnershipEvent(event: OwnershipEvent): AppThunk {
+/** Resolves to whether the unlock was stored. */
+function completePurchase(purchaseToken: string): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { billing }) => {
-    if (event.type === 'refunded') {
-      await dispatch(
-        updateProfile({ lifetimeUnlocked: false, purchaseToken: null }),
-      );
+    try {
+      await dispatch(updateProfile({ lifetimeUnlocked: true, purchaseToken }));
+    } catch {
+      // The purchase stays unfinished, so the next reconcile reports it again.
+      dispatch(requestEnded('saveFailed'));
+      return false;
+    }
+    dispatch(purchaseCompleted());
+    await billing.finishPurchase(purchaseToken);
+    return true;
+  };
+}
+
+/**
+ * Resolves to whether the request unlocked; `purchase.outcome` says why it did
+ * not. It is ignored while another request is open.
+ */
+export function sendStoreRequest(
+  request: 'buy' | 'restore',
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { billing }) => {
+    if (getState().purchase.request !== null) {
+      return false;
+    }
+    dispatch(requestStarted(request));
+    const result = await billing[request]();
+    if ('purchaseToken' in result) {
+      return dispatch(completePurchase(result.purchaseToken));
+    }
+    dispatch(requestEnded(result.status));
+    return false;
+  };
+}
+
+function applyOwnershipEvent(event: OwnershipEvent): AppThunk {
+  return async (dispatch, getState) => {
+    if (event.type === 'granted') {
+      await dispatch(completePurchase(event.purchaseToken));
       return;
     }
-    await dispatch(
-      updateProfile({
-        lifetimeUnlocked: true,
-        purchaseToken: event.purchaseToken,
-      }),
-    );
-    await billing.finishPurchase(event.purchaseToken);
+    // Google Play reports "never bought" as a refund too.
+    if (getState().profile.lifetimeUnlocked) {
+      // After a failed write, the next reconcile reports the refund again.
+      await Promise.allSettled([
+        dispatch(
+          updateProfile({ lifetimeUnlocked: false, purchaseToken: null }),
+        ),
+      ]);
+    }
   };
 }
 
 /** Returns the function that ends the subscription. */
 export function subscribeToOwnership(): AppThunk<() => void> {
   return (dispatch, _getState, { billing }) =>
-    // After a failed write, the next reconcile reports the event again.
-    billing.addOwnershipListener(event =>
-      Promise.allSettled([dispatch(applyOwnershipEvent(event))]),
-    );
+    billing.addOwnershipListener(event => dispatch(applyOwnershipEvent(event)));
 }
