@@ -146,6 +146,14 @@ export function buildBreathPlan(
   return { phases, roundCount, durationMs: startMs };
 }
 
+/** The time at which round `roundNumber` ends, before any rest; 0 for round 0. */
+export function getRoundEndMs(plan: BreathPlan, roundNumber: number): number {
+  const lastPhase = plan.phases
+    .filter(phase => phase.roundNumber === roundNumber && phase.kind !== 'rest')
+    .at(-1);
+  return lastPhase ? lastPhase.startMs + lastPhase.durationMs : 0;
+}
+
 /** `elapsedMs` is clamped to the range from 0 to `plan.durationMs`. */
 export function getBreathPosition(
   plan: BreathPlan,

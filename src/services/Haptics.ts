@@ -1,6 +1,14 @@
+/** The patterns differ in rhythm, so that they can be told apart with closed eyes. */
 export type HapticPattern =
-  'soft' | 'light' | 'medium' | 'rigid' | 'selection' | 'success';
+  | 'rising'
+  | 'falling'
+  | 'doubleTap'
+  | 'sustained'
+  | 'sharp'
+  | 'soft'
+  | 'success';
 
 export interface Haptics {
+  /** Does nothing on a device without a haptic motor. */
   playPattern(pattern: HapticPattern): void;
 }

@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { BreathSettings, TechniqueProgress } from '../../types/records';
 import { launchRecordsLoaded } from '../actions';
 
@@ -15,10 +15,23 @@ const initialState: BreathState = {
 export const breathSlice = createSlice({
   name: 'breath',
   initialState,
-  reducers: {},
+  reducers: {
+    breathSettingsSaved(state, { payload }: PayloadAction<BreathSettings>) {
+      state.settings = payload;
+    },
+    techniqueProgressSaved(
+      state,
+      { payload }: PayloadAction<TechniqueProgress[]>,
+    ) {
+      state.techniqueProgress = payload;
+    },
+  },
   extraReducers: builder =>
     builder.addCase(launchRecordsLoaded, (state, { payload }) => {
       state.settings = payload.breathSettings ?? initialState.settings;
       state.techniqueProgress = payload.techniqueProgress ?? [];
     }),
 });
+
+export const { breathSettingsSaved, techniqueProgressSaved } =
+  breathSlice.actions;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { idSchema, timestampSchema } from './common';
+import { countSchema, idSchema, timestampSchema } from './common';
 
 export const techniqueProgressListSchema = v.array(
   v.object({
@@ -13,4 +13,5 @@ export const breathSettingsSchema = v.object({
   includesHolds: v.boolean(),
   playsSounds: v.boolean(),
   playsHaptics: v.boolean(),
+  roundCountsByTechniqueId: v.optional(v.record(idSchema, countSchema)),
 });

@@ -1,0 +1,137 @@
+import IconClock from '@tabler/icons-react-native/IconClock';
+import IconHourglass from '@tabler/icons-react-native/IconHourglass';
+import IconPlayerPlay from '@tabler/icons-react-native/IconPlayerPlay';
+import { useState, type ReactElement } from 'react';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Cautions } from '../../components/Cautions';
+import { Chip } from '../../components/Chip';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { PlayerScreen } from '../../components/player/PlayerScreen';
+import { Section } from '../../components/Section';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { SwitchRow } from '../../components/SwitchRow';
+import {
+  buildBreathPlan,
+  hasHolds,
+  type BreathPlan,
+} from '../../domain/breathPlan';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectNeedsAcknowledgement } from '../../store/selectors/breath';
+import {
+  acknowledgeCautions,
+  beginBreathSession,
+} from '../../store/thunks/breath';
+import type { Technique } from '../../types/content';
+import type { Session } from '../../types/records';
+import { CautionsCheckbox } from './CautionsCheckbox';
+import { CueSwitches } from './CueSwitches';
+import { formatDuration } from './formatDuration';
+import type { BreathSettingsForm } from './useBreathSettings';
+
+interface Props {
+  technique: Technique;
+  settingsForm: BreathSettingsForm;
+  onBegin(session: Session, plan: BreathPlan): void;
+}
+
+export function BreathSetup({
+  technique,
+  settingsForm,
+  onBegin,
+}: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const needsAcknowledgement = useAppSelector(state =>
+    selectNeedsAcknowledgement(state, technique),
+  );
+  const [hasCheckedCautions, setHasCheckedCautions] = useState(false);
+  const isBlocked = needsAcknowledgement && !hasCheckedCautions;
+
+  const { settings, changeSettings } = settingsForm;
+  const { includesHolds, roundCountsByTechniqueId } = settings;
+  const roundCount =
+    technique.roundChoices.find(
+      choice => choice === roundCountsByTechniqueId?.[technique.id],
+    ) ?? technique.defaultRoundCount;
+  const plan = buildBreathPlan(technique, roundCount, includesHolds);
+
+  const beginAction = useAsyncAction(async () => {
+    if (hasCheckedCautions) {
+      await dispatch(acknowledgeCautions(technique.id));
+    }
+    onBegin(dispatch(beginBreathSession(technique)), plan);
+  });
+
+  function changeRoundCount(choice: number): void {
+    changeSettings({
+      roundCountsByTechniqueId: {
+        ...roundCountsByTechniqueId,
+        [technique.id]: choice,
+      },
+    });
+  }
+
+  const footer = (
+    <>
+      {beginAction.hasFailed && <ErrorNotice />}
+      {isBlocked && (
+        <AppText variant="label" align="center">
+          Read and confirm the cautions to begin
+        </AppText>
+      )}
+      <Button
+        label="Begin"
+        icon={IconPlayerPlay}
+        variant="highlight"
+        isDisabled={isBlocked}
+        onPress={beginAction.runAction}
+      />
+    </>
+  );
+
+  return (
+    <PlayerScreen title={technique.title} footer={footer}>
+      <Section
+        title="Rounds"
+        accessory={
+          <Chip
+            label={formatDuration(plan.durationMs / 1000)}
+            icon={IconClock}
+            tone="onDark"
+          />
+        }
+      >
+        <SegmentedControl
+          label="Rounds"
+          options={technique.roundChoices.map(value => ({
+            value,
+            label: String(value),
+          }))}
+          selectedValue={roundCount}
+          onSelect={changeRoundCount}
+        />
+      </Section>
+      <Cautions cautions={technique.cautions} />
+      {needsAcknowledgement && (
+        <CautionsCheckbox
+          isChecked={hasCheckedCautions}
+          onChange={setHasCheckedCautions}
+        />
+      )}
+      <Card>
+        {hasHolds(technique) && (
+          <SwitchRow
+            icon={IconHourglass}
+            title="Holds"
+            detail="A brief pause after each inhale"
+            isOn={includesHolds}
+            onChange={isOn => changeSettings({ includesHolds: isOn })}
+          />
+        )}
+        <CueSwitches {...settingsForm} />
+      </Card>
+    </PlayerScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Cautions } from '../../../components/Cautions';
+import { DoshaChip } from '../../../components/DoshaChip';
+import { PlayerScreen } from '../../../components/player/PlayerScreen';
+import { WrapRow } from '../../../components/WrapRow';
+import { useAppSelector } from '../../../store/hooks';
+import { selectIsTaught } from '../../../store/selectors/breath';
+import { onDarkColors } from '../../../theme/colors';
+import type { Technique } from '../../../types/content';
+import { BreathBackground } from '../BreathBackground';
+import { BreathFlower } from '../BreathFlower';
+
+interface Props {
+  technique: Technique;
+  onLearn(): void;
+  onSkip(): void;
+}
+
+export function TechniqueOverview({
+  technique,
+  onLearn,
+  onSkip,
+}: Props): ReactElement {
+  const { height } = useWindowDimensions();
+  const isTaught = useAppSelector(state => selectIsTaught(state, technique));
+  const fullness = useSharedValue(1);
+
+  const footer = isTaught ? (
+    <>
+      <Button label="Skip teaching" variant="highlight" onPress={onSkip} />
+      <Button label="Review the steps" variant="text" onPress={onLearn} />
+    </>
+  ) : (
+    <Button label="Learn the steps" variant="highlight" onPress={onLearn} />
+  );
+
+  return (
+    <PlayerScreen
+      title={technique.title}
+      background={<BreathBackground />}
+      footer={footer}
+    >
+      <View style={styles.summary}>
+        <BreathFlower
+          techniqueId={technique.id}
+          size={height * (isTaught ? 0.28 : 0.17)}
+          fullness={fullness}
+        />
+        <AppText variant="overline" color={onDarkColors.accent}>
+          {technique.category}
+        </AppText>
+        <AppText variant="question" role="heading" align="center">
+          {technique.subtitle}
+        </AppText>
+        <AppText align="center" color={onDarkColors.textSecondary}>
+          {technique.body}
+        </AppText>
+        <WrapRow justify="center">
+          {technique.doshas.map(dosha => (
+            <DoshaChip key={dosha} dosha={dosha} />
+          ))}
+        </WrapRow>
+      </View>
+      {/* A beginner tries the technique during the steps, so the cautions precede them. */}
+      {!isTaught && <Cautions cautions={technique.cautions} />}
+    </PlayerScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 8,
+  },
+});
