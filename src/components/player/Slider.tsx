@@ -8,6 +8,7 @@ import {
 } from 'react-native-gesture-handler';
 import { onDarkColors } from '../../theme/colors';
 import { sizes } from '../../theme/layout';
+import { useTheme } from '../../theme/useTheme';
 
 interface Props {
   /** The accessible name. */
@@ -18,6 +19,7 @@ interface Props {
   valueText: string;
   /** How far one screen-reader swipe moves `fraction`. */
   step: number;
+  backdrop?: 'plain' | 'dark';
   onDrag?: (fraction: number) => void;
   /** A tap, a swipe or the end of a drag. */
   onCommit(fraction: number): void;
@@ -25,6 +27,11 @@ interface Props {
 
 const THUMB_SIZE = 18;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const ON_DARK_PALETTE = {
+  track: onDarkColors.track,
+  fill: onDarkColors.accent,
+  thumb: onDarkColors.highlight,
+};
 
 function clampFraction(fraction: number): number {
   return Math.min(1, Math.max(0, fraction));
@@ -35,9 +42,15 @@ export function Slider({
   fraction,
   valueText,
   step,
+  backdrop = 'dark',
   onDrag,
   onCommit,
 }: Props): ReactElement {
+  const { colors } = useTheme();
+  const palette =
+    backdrop === 'dark'
+      ? ON_DARK_PALETTE
+      : { track: colors.border, fill: colors.primary, thumb: colors.primary };
   const [width, setWidth] = useState(1);
   const [dragFraction, setDragFraction] = useState<number | null>(null);
   const panGesture = usePanGesture({
@@ -63,7 +76,8 @@ export function Slider({
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS gives role="slider" no adjustable trait, so VoiceOver could not change it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={100}
@@ -81,10 +95,20 @@ export function Slider({
         onLayout={event => setWidth(event.nativeEvent.layout.width)}
         style={styles.target}
       >
-        <View style={styles.track}>
-          <View style={[styles.fill, { width: `${percent}%` }]} />
+        <View style={[styles.track, { backgroundColor: palette.track }]}>
+          <View
+            style={[
+              styles.track,
+              { width: `${percent}%`, backgroundColor: palette.fill },
+            ]}
+          />
         </View>
-        <View style={[styles.thumb, { left: `${percent}%` }]} />
+        <View
+          style={[
+            styles.thumb,
+            { left: `${percent}%`, backgroundColor: palette.thumb },
+          ]}
+        />
       </View>
     </GestureDetector>
   );
@@ -96,14 +120,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginHorizontal: THUMB_SIZE / 2,
   },
-  track: { height: 5, borderRadius: 3, backgroundColor: onDarkColors.track },
-  fill: { height: 5, borderRadius: 3, backgroundColor: onDarkColors.accent },
+  track: { height: 5, borderRadius: 3 },
   thumb: {
     position: 'absolute',
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     marginLeft: -THUMB_SIZE / 2,
     borderRadius: THUMB_SIZE / 2,
-    backgroundColor: onDarkColors.highlight,
   },
 });
