@@ -2,17 +2,15 @@ import type {
   AudioChannelOptions,
   AudioPlayer,
 } from '../../src/services/AudioPlayer';
+import { connectMediaSession } from './browserMediaSession';
 
 interface BrowserChannel {
   element: HTMLAudioElement;
   listeners: AbortController;
 }
 
-function createChannel({
-  source,
-  isLooping = false,
-  onEvent,
-}: AudioChannelOptions): BrowserChannel {
+function createChannel(options: AudioChannelOptions): BrowserChannel {
+  const { source, isLooping = false, onEvent } = options;
   const element = new Audio(String(source));
   element.loop = isLooping;
   const listeners = new AbortController();
@@ -28,6 +26,7 @@ function createChannel({
   for (const [eventName, handler] of Object.entries(handlers)) {
     element.addEventListener(eventName, handler, { signal: listeners.signal });
   }
+  connectMediaSession(element, options, listeners.signal);
   return { element, listeners };
 }
 

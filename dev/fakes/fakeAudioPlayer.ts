@@ -42,14 +42,12 @@ export function createFakeAudioPlayer(network: FakeNetwork): FakeAudioPlayer {
     );
   }
 
-  function finishLoading(
-    channelId: string,
-    { source }: AudioChannelOptions,
-  ): void {
-    const condition = String(source).startsWith('http')
+  function finishLoading(channelId: string, channel: FakeAudioChannel): void {
+    const condition = String(channel.source).startsWith('http')
       ? network.condition
       : 'online';
-    if (player.isScreenLocked || condition === 'slow') {
+    const isReleased = channels.get(channelId) !== channel;
+    if (isReleased || player.isScreenLocked || condition === 'slow') {
       return;
     }
     updateChannel(channelId, { isLoaded: condition === 'online' });
@@ -64,15 +62,16 @@ export function createFakeAudioPlayer(network: FakeNetwork): FakeAudioPlayer {
     isScreenLocked: false,
     Host: () => null,
     load(channelId, options) {
-      channels.set(channelId, {
+      const channel = {
         ...options,
         isLoaded: false,
         isPlaying: false,
         volume: 1,
         positionSec: 0,
         positionUpdatedAtMs: Date.now(),
-      });
-      Promise.resolve().then(() => finishLoading(channelId, options));
+      };
+      channels.set(channelId, channel);
+      Promise.resolve().then(() => finishLoading(channelId, channel));
     },
     play(channelId) {
       if (updateChannel(channelId, { isPlaying: true })) {
