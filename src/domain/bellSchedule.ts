@@ -21,3 +21,51 @@ export function getIntervalBellOffsetsSec(
     (_, index) => (index + 1) * intervalSec,
   );
 }
+
+export interface BellSchedule {
+  durationSec: number;
+  intervalOffsetsSec: number[];
+  hasClosingBell: boolean;
+}
+
+/** A busy thread delays a bell by less than this. A longer delay is a suspension. */
+const MAX_BELL_DELAY_SEC = 5;
+
+export function createBellSchedule(settings: {
+  durationMin: number;
+  intervalMin: number | null;
+  hasClosingBell: boolean;
+}): BellSchedule {
+  const { durationMin, intervalMin, hasClosingBell } = settings;
+  const durationSec = durationMin * 60;
+  const intervalSec = intervalMin === null ? null : intervalMin * 60;
+  return {
+    durationSec,
+    intervalOffsetsSec: getIntervalBellOffsetsSec(durationSec, intervalSec),
+    hasClosingBell,
+  };
+}
+
+export function isBellDue(offsetSec: number, elapsedSec: number): boolean {
+  return (
+    elapsedSec >= offsetSec && elapsedSec <= offsetSec + MAX_BELL_DELAY_SEC
+  );
+}
+
+export function countElapsedIntervals(
+  { intervalOffsetsSec }: BellSchedule,
+  elapsedSec: number,
+): number {
+  return intervalOffsetsSec.filter(offsetSec => offsetSec <= elapsedSec).length;
+}
+
+/** null when no bell remains. */
+export function findNextBellOffsetSec(
+  { durationSec, intervalOffsetsSec, hasClosingBell }: BellSchedule,
+  elapsedSec: number,
+): number | null {
+  const offsetsSec = hasClosingBell
+    ? [...intervalOffsetsSec, durationSec]
+    : intervalOffsetsSec;
+  return offsetsSec.find(offsetSec => offsetSec > elapsedSec) ?? null;
+}

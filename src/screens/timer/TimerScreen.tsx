@@ -1,6 +1,55 @@
-import type { ReactElement } from 'react';
-import { StackScreen } from '../../components/screen/StackScreen';
+import { useEffect, useState, type ReactElement } from 'react';
+import { SessionComplete } from '../../components/player/SessionComplete';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { isRunActive, type TimerRun } from '../../store/slices/timerSlice';
+import { logFinishedRun } from '../../store/thunks/timer';
+import { getSoundscapeTitle } from '../../store/timerAudio';
+import { describeDuration } from './describeDuration';
+import { RunningTimer } from './RunningTimer';
+import { TimerBackground } from './TimerBackground';
+import { useIsAppVisible } from './useIsAppVisible';
 
-export function TimerScreen(): ReactElement {
-  return <StackScreen title="Timer">{null}</StackScreen>;
+/** How long the full ring shows 0:00 before the summary replaces it. */
+const SUMMARY_DELAY_MS = 2000;
+
+function hasReachedEnd({ session, schedule }: TimerRun): boolean {
+  return session.durationSec === schedule.durationSec;
+}
+
+export function TimerScreen(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const run = useAppSelector(state => state.timer.run);
+  const isAppVisible = useIsAppVisible();
+  const [hasShownZero, setHasShownZero] = useState(false);
+  const isShowingZero = run !== null && hasReachedEnd(run) && !hasShownZero;
+
+  useEffect(() => {
+    if (isShowingZero && isAppVisible) {
+      const timeout = setTimeout(() => setHasShownZero(true), SUMMARY_DELAY_MS);
+      return () => clearTimeout(timeout);
+    }
+  }, [isShowingZero, isAppVisible]);
+
+  if (run === null) {
+    return null;
+  }
+  if (isRunActive(run) || isShowingZero) {
+    return <RunningTimer run={run} />;
+  }
+  const { session, soundscapeId, hasLogFailed } = run;
+  return (
+    <SessionComplete
+      title="Timer"
+      message="Let your eyes open slowly, and take one more breath before you move."
+      facts={[
+        describeDuration(session.durationSec),
+        getSoundscapeTitle(soundscapeId),
+      ]}
+      session={session}
+      onRetrySave={
+        hasLogFailed ? () => dispatch(logFinishedRun(session)) : undefined
+      }
+      background={<TimerBackground />}
+    />
+  );
 }

@@ -1,6 +1,59 @@
-import type { ReactElement } from 'react';
-import { Section } from '../../components/Section';
+import type { BottomTabNavigationProp } from '@react-navigation/bottom-tabs';
+import {
+  useNavigation,
+  useRoute,
+  type RouteProp,
+} from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppDispatch } from '../../store/hooks';
+import { startTimer } from '../../store/thunks/startTimer';
+import type { TabParamList } from '../../types/routes';
+import { BellSettings } from './BellSettings';
+import { DurationCard } from './DurationCard';
+import { SoundscapePicker } from './SoundscapePicker';
+import { useTimerSettings } from './useTimerSettings';
 
 export function TimerSetup(): ReactElement {
-  return <Section title="Duration">{null}</Section>;
+  const dispatch = useAppDispatch();
+  const rootNavigation = useAppNavigation();
+  const tabNavigation =
+    useNavigation<BottomTabNavigationProp<TabParamList, 'Practice'>>();
+  const { params } = useRoute<RouteProp<TabParamList, 'Practice'>>();
+  const { settings, changeSettings, hasSaveFailed } = useTimerSettings();
+
+  const requestedSoundscapeId = params?.soundscapeId;
+  useEffect(() => {
+    if (requestedSoundscapeId) {
+      changeSettings({ soundscapeId: requestedSoundscapeId });
+      // Left in the route, it would override a later choice on the next mount.
+      tabNavigation.setParams({ soundscapeId: undefined });
+    }
+  }, [requestedSoundscapeId, changeSettings, tabNavigation]);
+
+  function startSession(): void {
+    dispatch(startTimer());
+    rootNavigation.navigate('Timer');
+  }
+
+  return (
+    <>
+      <DurationCard
+        durationMin={settings.durationMin}
+        onChange={durationMin => changeSettings({ durationMin })}
+        onStart={startSession}
+      />
+      {hasSaveFailed && (
+        <ErrorNotice
+          title="These settings didn't save"
+          message="You can still start the timer. Free some space on your phone to keep them for next time."
+        />
+      )}
+      <SoundscapePicker
+        onSelect={soundscapeId => changeSettings({ soundscapeId })}
+      />
+      <BellSettings settings={settings} onChange={changeSettings} />
+    </>
+  );
 }

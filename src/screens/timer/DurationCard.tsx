@@ -1,0 +1,77 @@
+import IconPlayerPlay from '@tabler/icons-react-native/IconPlayerPlay';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { SeasonLandscape } from '../../components/illustrations/landscapes/SeasonLandscape';
+import { MAX_DURATION_MIN } from '../../domain/bellSchedule';
+import { useAppSelector } from '../../store/hooks';
+import { selectSeason } from '../../store/selectors/calendar';
+import { gradients, onDarkColors } from '../../theme/colors';
+import { radii, spacing } from '../../theme/layout';
+import { DurationPresets } from './DurationPresets';
+import { MinutesPicker } from './MinutesPicker';
+
+interface Props {
+  durationMin: number;
+  onChange(durationMin: number): void;
+  onStart(): void;
+}
+
+function renderDuration(minutes: number): ReactElement {
+  return (
+    <AppText
+      variant="display"
+      color={onDarkColors.text}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+    >
+      {`${minutes} min`}
+    </AppText>
+  );
+}
+
+export function DurationCard({
+  durationMin,
+  onChange,
+  onStart,
+}: Props): ReactElement {
+  const season = useAppSelector(selectSeason);
+  return (
+    <View style={styles.card}>
+      <SeasonLandscape season={season} timeOfDay="night" landHeight={100} />
+      <MinutesPicker
+        label="Duration"
+        minutes={durationMin}
+        maxMinutes={MAX_DURATION_MIN}
+        backdrop="dark"
+        renderValue={renderDuration}
+        onChange={onChange}
+      />
+      <DurationPresets durationMin={durationMin} onSelect={onChange} />
+      <Button
+        label="Start"
+        icon={IconPlayerPlay}
+        variant="highlight"
+        onPress={onStart}
+        style={styles.startButton}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: radii.largeCard,
+    paddingHorizontal: spacing.card,
+    paddingVertical: 16,
+    overflow: 'hidden',
+    backgroundColor: gradients.nightSky[0],
+  },
+  startButton: {
+    alignSelf: 'center',
+    minWidth: '50%',
+    marginTop: 30,
+    borderRadius: radii.pill,
+  },
+});

@@ -1,0 +1,60 @@
+import { test } from '../helpers/fixtures';
+import {
+  expectVisibleText,
+  pressButton,
+  pressControl,
+} from '../helpers/interactions';
+import { openTimerSetup, skipClockForward } from '../helpers/timer';
+
+test('A timer with a soundscape and bells', async ({ page, checkScreen }) => {
+  await openTimerSetup(page, { scenario: 'free' });
+  await checkScreen('timer-setup');
+
+  await pressControl(page, 'radio', '20 minutes');
+  await pressControl(page, 'switch', /^Interval bell/);
+  await pressControl(page, 'radio', 'Ocean');
+  await checkScreen('timer-setup-preview');
+
+  await pressButton(page, 'Start');
+  await skipClockForward(page, 440);
+  await expectVisibleText(page, /^12:/);
+  await checkScreen('timer-running');
+
+  await pressButton(page, 'Pause');
+  await pressButton(page, 'Volume');
+  await checkScreen('timer-paused-volume');
+
+  await pressButton(page, 'End');
+  await checkScreen('timer-end-confirmation');
+
+  await pressButton(page, 'End session');
+  await expectVisibleText(page, 'Session complete');
+  await checkScreen('timer-complete');
+});
+
+test('The longest timer, and a failed save', async ({ page, checkScreen }) => {
+  await openTimerSetup(page, { scenario: 'lifetime', now: '2027-04-10T21:00' });
+  await pressControl(page, 'radio', '5 minutes');
+  await pressControl(page, 'switch', /^Interval bell/);
+  await page.getByRole('slider', { name: 'Duration' }).hover();
+  await page.mouse.down();
+  await page.mouse.move(389, 300, { steps: 4 });
+  await page.mouse.up();
+  await pressButton(page, 'Start');
+  await expectVisibleText(page, 'of 120 minutes');
+  await skipClockForward(page, 1830);
+  await expectVisibleText(page, /^1:29:/);
+  await checkScreen('timer-longest');
+
+  await pressButton(page, 'Hide the time');
+  await checkScreen('timer-time-hidden');
+
+  await page.evaluate(() => {
+    window.previewServices.storage.setMany = () =>
+      Promise.reject(new Error('The storage is full'));
+  });
+  await pressButton(page, 'End');
+  await pressButton(page, 'End session');
+  await expectVisibleText(page, "That didn't save");
+  await checkScreen('timer-save-failed');
+});
