@@ -13,6 +13,7 @@ import { breathSlice } from './slices/breathSlice';
 import { calendarSlice } from './slices/calendarSlice';
 import { checkinsSlice } from './slices/checkinsSlice';
 import { downloadsSlice } from './slices/downloadsSlice';
+import { draftsSlice } from './slices/draftsSlice';
 import { journalSlice } from './slices/journalSlice';
 import { latestCheckinSlice } from './slices/latestCheckinSlice';
 import { launchSlice } from './slices/launchSlice';
@@ -29,6 +30,7 @@ const reduceSlices = combineSlices(
   calendarSlice,
   checkinsSlice,
   downloadsSlice,
+  draftsSlice,
   journalSlice,
   latestCheckinSlice,
   launchSlice,

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import type { JournalDraft } from '../../domain/journalDraft';
 import type { LocalDate } from '../../types/ayurveda';
 import type {
   BreathSettings,
@@ -11,6 +12,7 @@ import type {
   VikritiCheckin,
 } from '../../types/records';
 import { SCHEMA_VERSION, type Database } from './database';
+import { readDrafts } from './drafts';
 import { FIXED_KEYS } from './keys';
 import { readRitual, type Ritual } from './ritual';
 import {
@@ -30,6 +32,7 @@ export interface LaunchRecords {
   hasStoredData: boolean;
   profile: Profile | null;
   ritual: Ritual;
+  drafts: JournalDraft[];
   latestCheckin: VikritiCheckin | null;
   techniqueProgress: TechniqueProgress[] | null;
   breathSettings: BreathSettings | null;
@@ -49,6 +52,7 @@ export async function readLaunchRecords(
     schemaVersion,
     profile,
     ritual,
+    drafts,
     techniqueProgress,
     breathSettings,
     timerSettings,
@@ -59,6 +63,7 @@ export async function readLaunchRecords(
     readRecord(FIXED_KEYS.schemaVersion, countSchema),
     readRecord(FIXED_KEYS.profile, profileSchema),
     readRitual(database, ritualDate),
+    readDrafts(database),
     readRecord(FIXED_KEYS.techniqueProgress, techniqueProgressListSchema),
     readRecord(FIXED_KEYS.breathSettings, breathSettingsSchema),
     readRecord(FIXED_KEYS.timerSettings, timerSettingsSchema),
@@ -76,6 +81,7 @@ export async function readLaunchRecords(
     hasStoredData: schemaVersion !== null,
     profile,
     ritual,
+    drafts,
     latestCheckin,
     techniqueProgress,
     breathSettings,
