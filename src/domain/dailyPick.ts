@@ -12,7 +12,7 @@ import { getCyclicItem } from './cyclicItem';
 import { addCalendarDays, countDaysBetween, listDates } from './localDate';
 import { getFavouredEffect, getMoonPhase } from './moon';
 import { getPickPool, type PoolFilter } from './pickPool';
-import { getSeason, getSeasonSpan } from './season';
+import { getSeasonSpan } from './season';
 import { getSeededRandom } from './seededRandom';
 
 export type PickType = 'technique' | 'meditation' | 'recipe' | 'wisdom';
@@ -30,6 +30,11 @@ export interface PickRequest {
 export type DailyPicks = { [Type in PickType]: ContentOfType<Type> } & {
   reasons: Record<PickType, PickCriterion[]>;
 };
+
+interface DailyPick<Item> {
+  item: Item;
+  criteria: PickCriterion[];
+}
 
 interface Choice<Item> {
   item: Item;
@@ -61,7 +66,15 @@ export function getDailyPicks(request: PickRequest): DailyPicks {
 export function getDailyPick<Type extends PickType>(
   type: Type,
   request: PickRequest,
-): { item: ContentOfType<Type>; criteria: PickCriterion[] } {
+): DailyPick<ContentOfType<Type>> {
+  return getCyclicItem(listSeasonPicks(type, request), -1);
+}
+
+/** The picks from the season's first day to `request.localDate`: at most 62, never stored. */
+export function listSeasonPicks<Type extends PickType>(
+  type: Type,
+  request: PickRequest,
+): DailyPick<ContentOfType<Type>>[] {
   const { localDate, hemisphere, dosha } = request;
   const items = filterByType(request.items, type);
   const { season, firstDate, lastDate } = getSeasonSpan(localDate, hemisphere);
@@ -71,31 +84,23 @@ export function getDailyPick<Type extends PickType>(
     throw new RangeError(`items has no accessible ${type} for dosha ${dosha}`);
   }
 
-  // The season's earlier picks are replayed, never stored: at most 61 days.
-  const earlierPicks: ContentOfType<Type>[] = [];
-  for (const date of listDates(
-    firstDate,
-    countDaysBetween(firstDate, localDate),
-  )) {
-    earlierPicks.push(
-      chooseItem(excludeRecentPicks(pool, earlierPicks), date, dosha).item,
-    );
-  }
-  let candidates = excludeRecentPicks(pool, earlierPicks);
-
-  // Tomorrow starts a season with no earlier picks, so today avoids the repeat.
-  if (localDate === lastDate && candidates.length > 1) {
-    const nextDate = addCalendarDays(localDate, 1);
-    const nextPool = getPickPool(items, {
-      ...filter,
-      season: getSeason(nextDate, hemisphere),
-    });
-    const nextPick = chooseItem(nextPool, nextDate, dosha).item;
-    candidates = candidates.filter(item => item !== nextPick);
-  }
-
-  const choice = chooseItem(candidates, localDate, dosha);
-  return { item: choice.item, criteria: listCriteria(choice, filter) };
+  const earlierItems: ContentOfType<Type>[] = [];
+  return listDates(firstDate, countDaysBetween(firstDate, localDate) + 1).map(
+    date => {
+      let candidates = excludeRecentPicks(pool, earlierItems);
+      // Tomorrow starts a season with no earlier picks, so today avoids the repeat.
+      if (date === lastDate && candidates.length > 1) {
+        const nextItem = getDailyPick(type, {
+          ...request,
+          localDate: addCalendarDays(date, 1),
+        }).item;
+        candidates = candidates.filter(item => item !== nextItem);
+      }
+      const choice = chooseItem(candidates, date, dosha);
+      earlierItems.push(choice.item);
+      return { item: choice.item, criteria: listCriteria(choice, filter) };
+    },
+  );
 }
 
 function excludeRecentPicks<Item>(

@@ -1,0 +1,47 @@
+import {
+  formatList,
+  formatLocalDate,
+  formatMinutes,
+  formatTimecode,
+  formatWallTime,
+} from './format';
+
+it('formats a local date without shifting it', () => {
+  expect(formatLocalDate('2026-12-21', 'EEEE d MMMM')).toBe(
+    'Monday 21 December',
+  );
+});
+
+it.each([
+  [10, '1 min'],
+  [150, '3 min'],
+  [3590, '1 h'],
+  [5400, '1 h 30 min'],
+])('formats %i s as the duration "%s"', (durationSec, expectedText) => {
+  expect(formatMinutes(durationSec)).toBe(expectedText);
+});
+
+it.each([
+  [0, '0:00'],
+  [758.9, '12:38'],
+  [3900, '1:05:00'],
+])('formats %d s as the timecode "%s"', (durationSec, expectedText) => {
+  expect(formatTimecode(durationSec)).toBe(expectedText);
+});
+
+it.each([
+  [0, 0, '12 am'],
+  [12, 0, '12 pm'],
+  [21, 5, '9:05 pm'],
+])('formats hour %i and minute %i as "%s"', (hour, minute, expectedText) => {
+  expect(formatWallTime(hour, minute)).toBe(expectedText);
+});
+
+it.each([
+  [[], ''],
+  [['a'], 'a'],
+  [['a', 'b'], 'a and b'],
+  [['a', 'b', 'c'], 'a, b and c'],
+])('formats the list %j as "%s"', (items, expectedText) => {
+  expect(formatList(items)).toBe(expectedText);
+});
