@@ -1,4 +1,6 @@
 import type {
+  CheckinQuestion,
+  CheckinSuggestion,
   ConstitutionTexts,
   ContentItem,
   DoshaTexts,
@@ -7,6 +9,8 @@ import type {
   SeasonTexts,
   Source,
 } from '../types/content';
+import checkinQuestions from './data/checkinQuestions.json';
+import checkinSuggestions from './data/checkinSuggestions.json';
 import constitutionTexts from './data/constitutionTexts.json';
 import doshaTexts from './data/doshaTexts.json';
 import episodes from './data/episodes.json';
@@ -41,6 +45,8 @@ export const catalog = {
     ...soundscapes,
   ] as ContentItem[],
   quiz: quiz as Quiz,
+  checkinQuestions: checkinQuestions as CheckinQuestion[],
+  checkinSuggestions: checkinSuggestions as CheckinSuggestion[],
   doshaTexts: doshaTexts as DoshaTexts,
   constitutionTexts: constitutionTexts as ConstitutionTexts,
   seasonTexts: seasonTexts as SeasonTexts,

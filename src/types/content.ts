@@ -4,6 +4,10 @@ import type {
   meditationSchema,
   soundscapeSchema,
 } from '../catalog/schema/audio';
+import type {
+  checkinQuestionSchema,
+  checkinSuggestionSchema,
+} from '../catalog/schema/checkin';
 import type { guideChapterSchema } from '../catalog/schema/guideChapter';
 import type { herbSchema, sourceSchema } from '../catalog/schema/herb';
 import type { recipeSchema } from '../catalog/schema/recipe';
@@ -51,6 +55,8 @@ export type Track = Meditation | Episode;
 
 export type Source = InferOutput<typeof sourceSchema>;
 export type Quiz = InferOutput<typeof quizSchema>;
+export type CheckinQuestion = InferOutput<typeof checkinQuestionSchema>;
+export type CheckinSuggestion = InferOutput<typeof checkinSuggestionSchema>;
 export type DoshaTexts = InferOutput<typeof doshaTextsSchema>;
 export type ConstitutionTexts = InferOutput<typeof constitutionTextsSchema>;
 export type SeasonTexts = InferOutput<typeof seasonTextsSchema>;
