@@ -1,0 +1,37 @@
+import { memo, type ReactElement } from 'react';
+import { getDoshaName, getSeasonName } from '../../catalog/queries';
+import { LinkCard } from '../../components/LinkCard';
+import { isMisdated } from '../../domain/checkinSchedule';
+import { getSeason } from '../../domain/season';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useAppSelector } from '../../store/hooks';
+import {
+  selectHemisphere,
+  selectLocalDate,
+} from '../../store/selectors/calendar';
+import type { VikritiCheckin } from '../../types/records';
+import { getDriftAppearance } from './checkinIcons';
+import { formatCheckinDate } from './checkinTexts';
+
+interface Props {
+  checkin: VikritiCheckin;
+}
+
+/** A dated verdict that opens the full result. */
+export const CheckinCard = memo(({ checkin }: Props): ReactElement => {
+  const navigation = useAppNavigation();
+  const today = useAppSelector(selectLocalDate);
+  const hemisphere = useAppSelector(selectHemisphere);
+  const { id, localDate, drift } = checkin;
+  const note = isMisdated(localDate, today)
+    ? 'Clock was set ahead'
+    : getSeasonName(getSeason(localDate, hemisphere));
+  return (
+    <LinkCard
+      {...getDriftAppearance(drift)}
+      title={drift ? `${getDoshaName(drift)} high` : 'Balanced'}
+      detail={`${formatCheckinDate(localDate, today)} · ${note}`}
+      onPress={() => navigation.navigate('CheckinResult', { checkinId: id })}
+    />
+  );
+});

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getDoshaName } from '../../catalog/queries';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { getFocusDosha, listDomains } from '../../domain/vikriti';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useContentNavigation } from '../../hooks/useContentNavigation';
+import { useTheme } from '../../theme/useTheme';
+import type { VikritiCheckin } from '../../types/records';
+import { getLinkedItem, listSuggestions } from './checkinCatalog';
+import { getDriftAppearance, SUGGESTION_ICONS } from './checkinIcons';
+import { formatDomains, getVerdict } from './checkinTexts';
+
+interface Props {
+  checkin: VikritiCheckin;
+  isRaised?: boolean;
+}
+
+function getVerdictDetail({ answers, drift }: VikritiCheckin): string {
+  const dosha = getFocusDosha(answers, drift);
+  if (dosha === null) {
+    return 'Three ways to stay steady';
+  }
+  const opening = drift ? 'Showing' : `With signs of ${getDoshaName(dosha)}`;
+  return `${opening} in your ${formatDomains(listDomains(answers, dosha))}`;
+}
+
+/** This week's verdict above its three suggestions. */
+export function WeekCard({ checkin, isRaised }: Props): ReactElement {
+  const { colors } = useTheme();
+  const navigation = useAppNavigation();
+  const { openContent } = useContentNavigation();
+  return (
+    <Card isRaised={isRaised}>
+      <ListRow
+        {...getDriftAppearance(checkin.drift)}
+        title={getVerdict(checkin.drift, 'present')}
+        detail={getVerdictDetail(checkin)}
+        onPress={() =>
+          navigation.navigate('CheckinResult', { checkinId: checkin.id })
+        }
+      />
+      <View style={[styles.divider, { backgroundColor: colors.border }]} />
+      {listSuggestions(checkin.suggestionIds).map(suggestion => {
+        const item = getLinkedItem(suggestion);
+        return (
+          <ListRow
+            key={suggestion.id}
+            icon={SUGGESTION_ICONS[suggestion.kind]}
+            title={suggestion.title}
+            detail={item?.title ?? suggestion.body}
+            onPress={item ? () => openContent(item) : undefined}
+          />
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ divider: { height: 1 } });

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { catalog } from '../../../catalog';
+import { AppText } from '../../../components/AppText';
+import { Card } from '../../../components/Card';
+import { IconTile } from '../../../components/IconTile';
+import { DOMAIN_ICONS } from '../checkinIcons';
+
+export function TopicGrid(): ReactElement {
+  return (
+    <Card isRaised style={styles.card}>
+      {catalog.checkinQuestions.map(({ id, topic }) => (
+        <View key={id} style={styles.topic}>
+          <IconTile icon={DOMAIN_ICONS[id]} />
+          <AppText variant="label">{topic}</AppText>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: 4,
+    columnGap: 0,
+  },
+  topic: { flexGrow: 1, minWidth: '24%', alignItems: 'center', gap: 6 },
+});

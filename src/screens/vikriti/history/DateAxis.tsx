@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import type { CheckinTimeline } from '../../../domain/checkinTimeline';
+import { formatLocalDate } from '../../../domain/format';
+import { AXIS_WIDTH } from './chartGeometry';
+
+interface Props {
+  timeline: CheckinTimeline;
+  /** A date-fns format string. */
+  pattern: string;
+}
+
+export function DateAxis({ timeline, pattern }: Props): ReactElement {
+  return (
+    <View accessible style={styles.axis}>
+      {[timeline.firstDate, timeline.lastDate].map(localDate => (
+        <AppText key={localDate} variant="caption">
+          {formatLocalDate(localDate, pattern)}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  axis: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingLeft: AXIS_WIDTH,
+  },
+});

@@ -1,0 +1,73 @@
+import type { CheckinTimeline } from '../../../domain/checkinTimeline';
+import { addCalendarDays, countDaysBetween } from '../../../domain/localDate';
+import type { Dosha, LocalDate, Season } from '../../../types/ayurveda';
+
+/** Left of the plot, for the percentage labels. */
+export const AXIS_WIDTH = 34;
+/** Keeps the outermost markers inside the plot. */
+const PLOT_PADDING = 10;
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export function getDateX(
+  { firstDate, lastDate }: CheckinTimeline,
+  chartWidth: number,
+  localDate: LocalDate,
+): number {
+  const fraction =
+    countDaysBetween(firstDate, localDate) /
+    countDaysBetween(firstDate, lastDate);
+  const left = AXIS_WIDTH + PLOT_PADDING;
+  return left + fraction * (chartWidth - PLOT_PADDING - left);
+}
+
+export function getLevelY(percent: number, plotHeight: number): number {
+  return PLOT_PADDING + (1 - percent / 100) * (plotHeight - 2 * PLOT_PADDING);
+}
+
+/** Adjacent bands that fill the plot's width. */
+export function listSeasonBands(
+  timeline: CheckinTimeline,
+  chartWidth: number,
+): { season: Season; x: number; width: number }[] {
+  return timeline.seasonSpans.map(({ season, firstDate, lastDate }) => {
+    const left =
+      firstDate <= timeline.firstDate
+        ? AXIS_WIDTH
+        : getDateX(timeline, chartWidth, firstDate);
+    const right =
+      lastDate >= timeline.lastDate
+        ? chartWidth
+        : getDateX(timeline, chartWidth, addCalendarDays(lastDate, 1));
+    return { season, x: left, width: right - left };
+  });
+}
+
+export function getLinePath(points: readonly Point[]): string {
+  return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
+}
+
+/** Vata is a circle, Pitta a triangle and Kapha a square, all of similar area. */
+export function getMarkerPath(
+  dosha: Dosha,
+  { x, y }: Point,
+  radius: number,
+): string {
+  switch (dosha) {
+    case 'vata': {
+      const arc = `a${radius} ${radius} 0 1 0`;
+      return `M${x - radius} ${y}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+    }
+    case 'pitta': {
+      const halfBase = radius * 1.25;
+      return `M${x} ${y - halfBase}l${halfBase} ${2.1 * radius}h${-2 * halfBase}Z`;
+    }
+    case 'kapha': {
+      const side = radius * 1.8;
+      return `M${x - side / 2} ${y - side / 2}h${side}v${side}h${-side}Z`;
+    }
+  }
+}
