@@ -1,44 +1,63 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { sizes } from '../../theme/layout';
 import { AppText } from '../AppText';
+import { DeferredContent } from '../DeferredContent';
 import { HeroScreen } from './HeroScreen';
 
 interface Props {
-  artwork: ReactNode;
+  /** `topInsetRatio` is the height that the notch and `headerTitle` cover, as a fraction of the clear height below. */
+  renderArtwork(topInsetRatio: number): ReactNode;
+  /** Shown in white over the picture, which must then be dark. */
+  headerTitle?: string;
   overline: string;
   title: string;
+  subtitle?: string;
   summary: string;
   children: ReactNode;
 }
 
+const PICTURE_ASPECT_RATIO = 1.9;
+
 /** A page under a large picture. */
 export function DetailScreen({
-  artwork,
+  renderArtwork,
+  headerTitle,
   overline,
   title,
+  subtitle,
   summary,
   children,
 }: Props): ReactElement {
+  const { contentWidth, topInset } = useScreenLayout();
+  const hasHeaderTitle = headerTitle !== undefined;
+  const heightBelowHeader = Math.round(contentWidth / PICTURE_ASPECT_RATIO);
+  const pictureHeight = topInset + sizes.header + heightBelowHeader;
+  const coveredHeight = topInset + (hasHeaderTitle ? sizes.header / 2 : 0);
+
   return (
     <HeroScreen
-      title={title}
-      backdrop="artwork"
-      background={artwork}
-      heroContent={<View style={styles.picture} />}
+      title={headerTitle ?? title}
+      backdrop={hasHeaderTitle ? 'dark' : 'artwork'}
+      background={renderArtwork(
+        coveredHeight / (pictureHeight - coveredHeight),
+      )}
+      heroContent={<View style={{ height: heightBelowHeader }} />}
     >
       <View style={styles.heading}>
         <AppText variant="overline">{overline}</AppText>
         <AppText variant="screenTitle" role="heading">
           {title}
         </AppText>
+        {subtitle !== undefined && (
+          <AppText variant="bodyMedium">{subtitle}</AppText>
+        )}
         <AppText>{summary}</AppText>
       </View>
-      {children}
+      <DeferredContent>{children}</DeferredContent>
     </HeroScreen>
   );
 }
 
-const styles = StyleSheet.create({
-  picture: { height: 200 },
-  heading: { gap: 4 },
-});
+const styles = StyleSheet.create({ heading: { gap: 4 } });

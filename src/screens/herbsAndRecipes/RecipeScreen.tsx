@@ -8,18 +8,16 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Cautions } from '../../components/Cautions';
 import { Checklist } from '../../components/Checklist';
-import { ContentArtwork } from '../../components/ContentArtwork';
 import { ContentCard } from '../../components/ContentCard';
-import { DoshaChip } from '../../components/DoshaChip';
 import { DOSHA_ICONS } from '../../components/doshaIcons';
 import { FactRow } from '../../components/FactRow';
+import { RecipeArtwork } from '../../components/illustrations/recipes/RecipeArtwork';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { NumberedSteps } from '../../components/NumberedSteps';
 import { DetailScreen } from '../../components/screen/DetailScreen';
-import { SeasonChips } from '../../components/SeasonChips';
 import { Section } from '../../components/Section';
-import { WrapRow } from '../../components/WrapRow';
+import { SuitabilityChips } from '../../components/SuitabilityChips';
 import { capitalizeText, formatList, formatMinutes } from '../../domain/format';
 import { formatQuantity } from '../../domain/shoppingList';
 import type { ScreenProps } from '../../types/routes';
@@ -38,17 +36,14 @@ export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactElement {
   return (
     <AccessGate item={recipe}>
       <DetailScreen
-        artwork={<ContentArtwork item={recipe} />}
+        renderArtwork={topInsetRatio => (
+          <RecipeArtwork recipeId={recipe.id} topInsetRatio={topInsetRatio} />
+        )}
         overline={recipe.meal}
         title={recipe.title}
         summary={recipe.body}
       >
-        <WrapRow>
-          {recipe.doshas.map(dosha => (
-            <DoshaChip key={dosha} dosha={dosha} />
-          ))}
-          <SeasonChips seasons={recipe.seasons} />
-        </WrapRow>
+        <SuitabilityChips item={recipe} />
         <FactRow
           facts={[
             {

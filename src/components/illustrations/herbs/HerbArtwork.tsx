@@ -7,7 +7,11 @@ import { HERB_DRAWINGS } from './herbDrawings';
 import { PlantLayers } from './PlantLayers';
 import { SPICE_DRAWINGS } from './spiceDrawings';
 
-type HerbArtworkProps = { herbId: string };
+type HerbArtworkProps = {
+  herbId: string;
+  /** Extra backdrop above the subject, as a fraction of the subject's height. */
+  topInsetRatio?: number;
+};
 
 const LIGHT_BACKDROP = {
   baseColor: '#FFFFFF',
@@ -20,29 +24,31 @@ const DARK_BACKDROP = {
   discRatio: 0.88,
 };
 
-export const HerbArtwork = memo(({ herbId }: HerbArtworkProps) => {
-  const { isDark } = useTheme();
-  const drawing = HERB_DRAWINGS[herbId] ?? SPICE_DRAWINGS[herbId];
-  if (!drawing) {
-    throw new RangeError(`No drawing exists for herbId "${herbId}"`);
-  }
-  const { baseColor, backgroundRatio, discRatio } = isDark
-    ? DARK_BACKDROP
-    : LIGHT_BACKDROP;
-  return (
-    <FillSvg
-      viewBox="-3 -3 106 106"
-      backgroundColor={mixColors(drawing.tint, baseColor, backgroundRatio)}
-    >
-      <Circle
-        cx={50}
-        cy={50}
-        r={40}
-        fill={mixColors(drawing.tint, baseColor, discRatio)}
-      />
-      {drawing.parts.map((part, index) => (
-        <PlantLayers key={index} part={part} />
-      ))}
-    </FillSvg>
-  );
-});
+export const HerbArtwork = memo(
+  ({ herbId, topInsetRatio = 0 }: HerbArtworkProps) => {
+    const { isDark } = useTheme();
+    const drawing = HERB_DRAWINGS[herbId] ?? SPICE_DRAWINGS[herbId];
+    if (!drawing) {
+      throw new RangeError(`No drawing exists for herbId "${herbId}"`);
+    }
+    const { baseColor, backgroundRatio, discRatio } = isDark
+      ? DARK_BACKDROP
+      : LIGHT_BACKDROP;
+    return (
+      <FillSvg
+        viewBox={`-3 ${-3 - 106 * topInsetRatio} 106 ${106 * (1 + topInsetRatio)}`}
+        backgroundColor={mixColors(drawing.tint, baseColor, backgroundRatio)}
+      >
+        <Circle
+          cx={50}
+          cy={50}
+          r={40}
+          fill={mixColors(drawing.tint, baseColor, discRatio)}
+        />
+        {drawing.parts.map((part, index) => (
+          <PlantLayers key={index} part={part} />
+        ))}
+      </FillSvg>
+    );
+  },
+);

@@ -9,6 +9,8 @@ import { BACKDROPS } from './palette';
 
 type RecipeArtworkProps = {
   recipeId: string;
+  /** Extra backdrop above the subject, as a fraction of the subject's height. */
+  topInsetRatio?: number;
 };
 
 function renderLayer(
@@ -31,7 +33,10 @@ function renderLayer(
 }
 
 /** Fills its parent, with the whole vessel visible at any aspect ratio. */
-export function RecipeArtwork({ recipeId }: RecipeArtworkProps): ReactElement {
+export function RecipeArtwork({
+  recipeId,
+  topInsetRatio = 0,
+}: RecipeArtworkProps): ReactElement {
   const { isDark } = useTheme();
   const dish = getDish(recipeId);
   const colors = BACKDROPS[dish.backdrop][isDark ? 'dark' : 'light'];
@@ -50,7 +55,11 @@ export function RecipeArtwork({ recipeId }: RecipeArtworkProps): ReactElement {
         { backgroundColor: colors.background },
       ]}
     >
-      <Svg width="100%" height="100%" viewBox="-60 -60 120 120">
+      <Svg
+        width="100%"
+        height="100%"
+        viewBox={`-60 ${-60 - 120 * topInsetRatio} 120 ${120 * (1 + topInsetRatio)}`}
+      >
         {paths}
       </Svg>
     </View>
