@@ -86,6 +86,7 @@ export const playbackSlice = createSlice({
       current?.track.id === trackId ? current.status : null,
     selectIsBuffering: ({ current }) =>
       current?.status === 'playing' && current.isBuffering,
+    selectHasSaveFailed: ({ current }) => current?.hasSaveFailed ?? false,
     /** Whole seconds, so that a subscriber renders once a second. */
     selectPositionSec: ({ current }) => Math.floor(current?.positionSec ?? 0),
     /** The session of a meditation that has ended with enough of it played. */
@@ -115,6 +116,7 @@ export const {
 export const {
   selectCompletedSession,
   selectEpisodePositionSec,
+  selectHasSaveFailed,
   selectIsBuffering,
   selectNowPlayingTrackId,
   selectPlayback,
