@@ -1,0 +1,64 @@
+import { StackActions, type StackActionType } from '@react-navigation/native';
+import { shallowEqual } from 'react-redux';
+import { selectDailyPicks } from '../store/selectors/picks';
+import type { RootState } from '../store/store';
+import type { TimeOfDay } from '../types/ayurveda';
+import type { Destination, RootStackParamList } from '../types/routes';
+
+interface OpenRoute {
+  name: string;
+  params?: object;
+}
+
+/** Closing one of these can lose writing, answers or a running session. */
+const PROTECTED_ROUTE_NAMES: ReadonlySet<string> = new Set<
+  keyof RootStackParamList
+>([
+  'BreathPlayer',
+  'CheckinQuestions',
+  'JournalEditor',
+  'Quiz',
+  'QuizResult',
+  'Timer',
+]);
+
+function getDestination(moment: TimeOfDay, state: RootState): Destination {
+  if (moment === 'midday') {
+    const { technique } = selectDailyPicks(state);
+    return { name: 'BreathPlayer', params: { techniqueId: technique.id } };
+  }
+  const type = moment === 'morning' ? 'intention' : 'reflection';
+  const entry = state.ritual[type];
+  return {
+    name: 'JournalEditor',
+    params: entry ? { entry } : { type, localDate: state.ritual.date },
+  };
+}
+
+/**
+ * The navigation action for a tapped reminder, or null when there is nothing to
+ * open. `routes` is the root stack. Returning to Today would close a protected
+ * route, so above one the intention opens in the editor.
+ */
+export function getReminderAction(
+  moment: TimeOfDay,
+  state: RootState,
+  routes: readonly OpenRoute[],
+): StackActionType | null {
+  if (!state.profile.hasCompletedWelcome) {
+    return null;
+  }
+  const hasProtectedRoute = routes.some(({ name }) =>
+    PROTECTED_ROUTE_NAMES.has(name),
+  );
+  if (moment === 'morning' && !hasProtectedRoute) {
+    return StackActions.popTo('Tabs', { screen: 'Today', params: { moment } });
+  }
+  const { name, params } = getDestination(moment, state);
+  const topRoute = routes.at(-1);
+  if (topRoute?.name === name && shallowEqual(topRoute.params, params)) {
+    return null;
+  }
+  // `navigate` would replace the params of an open editor or breath player.
+  return StackActions.push(name, params);
+}
