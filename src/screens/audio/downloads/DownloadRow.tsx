@@ -5,10 +5,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getTrack } from '../../../catalog/trackQueries';
 import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
 import { ProgressBar } from '../../../components/ProgressBar';
-import { Button } from '../../../components/Button';
 import { Touchable } from '../../../components/Touchable';
 import { TrackThumbnail } from '../../../components/TrackThumbnail';
 import { formatMinutes } from '../../../domain/format';
@@ -18,8 +18,8 @@ import { useContentNavigation } from '../../../hooks/useContentNavigation';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectDownloadPercent } from '../../../store/slices/downloadsSlice';
 import { downloadTrack, removeDownload } from '../../../store/thunks/downloads';
-import { useTheme } from '../../../theme/useTheme';
 import type { Download } from '../../../types/records';
+import { DownloadFailure } from './DownloadFailure';
 import { RemoveDownloadSheet } from './RemoveDownloadSheet';
 
 interface Props {
@@ -27,7 +27,6 @@ interface Props {
 }
 
 export function DownloadRow({ download }: Props): ReactElement {
-  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const { openContent } = useContentNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -43,7 +42,7 @@ export function DownloadRow({ download }: Props): ReactElement {
     queued: `Queued · ${size}`,
     downloading: `${percent}% of ${size}`,
     done: `${isAccessible ? formatMinutes(track.durationSec) : 'Part of Lifetime'} · ${size}`,
-    failed: "That didn't download. Check your connection and free space.",
+    failed: size,
   };
 
   return (
@@ -56,12 +55,7 @@ export function DownloadRow({ download }: Props): ReactElement {
           <TrackThumbnail track={track} size={56} />
           <View style={styles.flexible}>
             <AppText variant="cardTitle">{track.title}</AppText>
-            <AppText
-              variant="detail"
-              color={status === 'failed' ? colors.danger : undefined}
-            >
-              {details[status]}
-            </AppText>
+            <AppText variant="detail">{details[status]}</AppText>
           </View>
         </Touchable>
         <IconButton
@@ -77,6 +71,7 @@ export function DownloadRow({ download }: Props): ReactElement {
       {status === 'downloading' && (
         <ProgressBar label={`Downloading ${track.title}`} percent={percent} />
       )}
+      {status === 'failed' && <DownloadFailure />}
       {status === 'failed' && isAccessible && (
         <Button
           label="Retry download"

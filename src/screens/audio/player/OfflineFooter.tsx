@@ -13,7 +13,7 @@ export function OfflineFooter(): ReactElement {
       <FooterMessage
         icon={IconCloudOff}
         title="Download to listen offline"
-        message="The audio can't be reached just now. You can still read the transcript."
+        message="The audio can't be reached. Check your connection."
       />
       <Button
         label="Try again"

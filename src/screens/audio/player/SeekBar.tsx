@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     gap: 8,
     minHeight: 20,
     marginTop: -8,
+    marginBottom: 8,
     paddingHorizontal: 9,
     pointerEvents: 'none',
   },

@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getTrackLabel } from '../../../catalog/trackQueries';
 import { AppText } from '../../../components/AppText';
-import { ErrorNotice } from '../../../components/ErrorNotice';
 import { WrapRow } from '../../../components/WrapRow';
 import { formatMinutes } from '../../../domain/format';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDownload } from '../../../store/slices/downloadsSlice';
 import { onDarkColors } from '../../../theme/colors';
 import type { Track } from '../../../types/content';
+import { DownloadFailure } from '../downloads/DownloadFailure';
 import { DownloadToggle } from './DownloadToggle';
 import { PillButton } from './PillButton';
 import { TranscriptSheet } from './TranscriptSheet';
@@ -52,12 +52,7 @@ export function TrackDetails({ track }: Props): ReactElement {
           onPress={() => setIsTranscriptOpen(true)}
         />
       </WrapRow>
-      {download?.status === 'failed' && (
-        <ErrorNotice
-          title="That didn't download"
-          message="Check your connection and free space."
-        />
-      )}
+      {download?.status === 'failed' && <DownloadFailure align="center" />}
       {isTranscriptOpen && (
         <TranscriptSheet
           track={track}

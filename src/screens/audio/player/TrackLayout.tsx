@@ -5,7 +5,7 @@ import { GradientFill } from '../../../components/GradientFill';
 import { Scene } from '../../../components/illustrations/scenes/Scene';
 import { PlayerScreen } from '../../../components/player/PlayerScreen';
 import { useScreenLayout } from '../../../hooks/useScreenLayout';
-import { sizes } from '../../../theme/layout';
+import { radii, sizes } from '../../../theme/layout';
 import { trackColors } from '../../../theme/trackColors';
 import type { Track } from '../../../types/content';
 
@@ -16,8 +16,8 @@ interface Props {
 }
 
 const CURVE_HEIGHT = 36;
-/** Keeps the status bar and the back button legible on a pale sky. */
-const SCRIM_OPACITIES = [0.8, 0.68, 0.42, 0.14, 0];
+/** Keeps the status bar legible on a pale sky. */
+const SCRIM_OPACITIES = [0.78, 0.56, 0.28, 0.08, 0];
 
 /** The cover fills the height that `children` leave free. They scroll over it when they need more. */
 export function TrackLayout({ track, footer, children }: Props): ReactElement {
@@ -31,7 +31,7 @@ export function TrackLayout({ track, footer, children }: Props): ReactElement {
       {freeHeight !== null && (
         <View style={{ height: headerHeight + freeHeight - 2 }}>
           <Scene sceneId={track.scene} />
-          <View style={{ height: headerHeight * 1.8 }}>
+          <View style={{ height: headerHeight * 1.6 }}>
             <GradientFill
               colors={SCRIM_OPACITIES.map(() => color)}
               opacities={SCRIM_OPACITIES}
@@ -40,6 +40,12 @@ export function TrackLayout({ track, footer, children }: Props): ReactElement {
           </View>
         </View>
       )}
+      <View
+        style={[
+          styles.backButtonBackground,
+          { top: topInset, left: horizontalPadding, backgroundColor: color },
+        ]}
+      />
     </View>
   );
 
@@ -85,8 +91,20 @@ export function TrackLayout({ track, footer, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The header's button is translucent, and would be hard to see on a detailed cover.
+  backButtonBackground: {
+    position: 'absolute',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    marginTop: (sizes.header - sizes.touchTarget) / 2,
+    borderRadius: radii.iconTile,
+  },
   content: { flexGrow: 1 },
-  coverSpace: { flexGrow: 1, minHeight: 80, justifyContent: 'flex-end' },
+  coverSpace: {
+    flexGrow: 1,
+    minHeight: CURVE_HEIGHT + 8,
+    justifyContent: 'flex-end',
+  },
   // The overlap hides the seam that a fractional height leaves below the curve.
-  panel: { marginTop: -1, paddingTop: 14, gap: 12 },
+  panel: { marginTop: -1, paddingTop: 10, gap: 14 },
 });
