@@ -26,6 +26,7 @@ interface Props {
 }
 
 const THUMB_SIZE = 18;
+const TOUCH_SLOP = 8;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 const ON_DARK_PALETTE = {
   track: onDarkColors.track,
@@ -55,7 +56,9 @@ export function Slider({
   const [dragFraction, setDragFraction] = useState<number | null>(null);
   const panGesture = usePanGesture({
     runOnJS: true,
-    activeOffsetX: [-4, 4],
+    activeOffsetX: [-TOUCH_SLOP, TOUCH_SLOP],
+    // A vertical swipe belongs to the scroll view around the slider.
+    failOffsetY: [-TOUCH_SLOP, TOUCH_SLOP],
     onUpdate: ({ x }) => {
       setDragFraction(clampFraction(x / width));
       onDrag?.(clampFraction(x / width));
@@ -67,6 +70,7 @@ export function Slider({
   });
   const tapGesture = useTapGesture({
     runOnJS: true,
+    maxDistance: TOUCH_SLOP,
     onActivate: ({ x }) => onCommit(clampFraction(x / width)),
   });
   const gesture = useCompetingGestures(panGesture, tapGesture);

@@ -9,6 +9,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSeason } from '../../store/selectors/calendar';
 import { gradients, onDarkColors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/layout';
+import { useTheme } from '../../theme/useTheme';
 import { DurationPresets } from './DurationPresets';
 import { MinutesPicker } from './MinutesPicker';
 
@@ -26,7 +27,10 @@ function renderDuration(minutes: number): ReactElement {
       numberOfLines={1}
       adjustsFontSizeToFit
     >
-      {`${minutes} min`}
+      {minutes}
+      <AppText variant="question" color={onDarkColors.textSecondary}>
+        {' min'}
+      </AppText>
     </AppText>
   );
 }
@@ -36,9 +40,16 @@ export function DurationCard({
   onChange,
   onStart,
 }: Props): ReactElement {
+  const { colors, isDark } = useTheme();
   const season = useAppSelector(selectSeason);
   return (
-    <View style={styles.card}>
+    <View
+      style={[
+        styles.card,
+        { borderColor: colors.border },
+        isDark && styles.outlined,
+      ]}
+    >
       <SeasonLandscape season={season} timeOfDay="night" landHeight={100} />
       <MinutesPicker
         label="Duration"
@@ -68,6 +79,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: gradients.nightSky[0],
   },
+  outlined: { borderWidth: 1 },
   startButton: {
     alignSelf: 'center',
     minWidth: '50%',

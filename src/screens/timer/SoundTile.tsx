@@ -49,16 +49,11 @@ export function SoundTile({
       >
         <View style={styles.artwork}>{children}</View>
         {badgeIcon && (
-          <View
-            style={[
-              styles.badge,
-              { backgroundColor: isSelected ? colors.primary : colors.surface },
-            ]}
-          >
+          <View style={[styles.badge, { backgroundColor: colors.surface }]}>
             <Icon
               icon={badgeIcon}
               size={14}
-              color={isSelected ? colors.onPrimary : colors.textBody}
+              color={isSelected ? colors.primary : colors.textBody}
             />
           </View>
         )}

@@ -10,6 +10,7 @@ import { ProgressRing } from '../../components/player/ProgressRing';
 import {
   countElapsedIntervals,
   findNextBellOffsetSec,
+  type BellSchedule,
 } from '../../domain/bellSchedule';
 import { formatCount, formatTimecode } from '../../domain/format';
 import type { TimerRun } from '../../store/slices/timerSlice';
@@ -28,12 +29,25 @@ interface Props {
 const STROKE_WIDTH = 5;
 const MAX_RING_SIZE = 360;
 
+function describeNextBell(
+  schedule: BellSchedule,
+  elapsedSec: number,
+): string | null {
+  const offsetSec = findNextBellOffsetSec(schedule, elapsedSec);
+  if (offsetSec === null) {
+    return null;
+  }
+  const bellName =
+    offsetSec === schedule.durationSec ? 'Closing bell' : 'Next bell';
+  return `${bellName} in ${formatTimecode(offsetSec - elapsedSec)}`;
+}
+
 export function TimerDial({ run, isTimeHidden }: Props): ReactElement {
   const { schedule, stopwatch, status } = run;
   const { durationSec } = schedule;
   const elapsedSec = Math.min(useElapsedSec(stopwatch), durationSec);
   const remainingSec = durationSec - elapsedSec;
-  const nextBellOffsetSec = findNextBellOffsetSec(schedule, elapsedSec);
+  const nextBellText = describeNextBell(schedule, elapsedSec);
 
   const { width, height } = useWindowDimensions();
   const ringSize = Math.min(width * 0.72, height * 0.37, MAX_RING_SIZE);
@@ -95,15 +109,9 @@ export function TimerDial({ run, isTimeHidden }: Props): ReactElement {
         {status === 'paused' && (
           <Chip label="Paused" icon={IconPlayerPause} tone="onDark" />
         )}
-        {status === 'running' &&
-          nextBellOffsetSec !== null &&
-          !isTimeHidden && (
-            <Chip
-              label={`${nextBellOffsetSec === durationSec ? 'Closing' : 'Next'} bell in ${formatTimecode(nextBellOffsetSec - elapsedSec)}`}
-              icon={IconBell}
-              tone="onDark"
-            />
-          )}
+        {status === 'running' && nextBellText !== null && !isTimeHidden && (
+          <Chip label={nextBellText} icon={IconBell} tone="onDark" />
+        )}
       </View>
     </View>
   );

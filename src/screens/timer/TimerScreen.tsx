@@ -3,6 +3,7 @@ import { SessionComplete } from '../../components/player/SessionComplete';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { isRunActive, type TimerRun } from '../../store/slices/timerSlice';
 import { logFinishedRun } from '../../store/thunks/timer';
+import { endTimer } from '../../store/thunks/timerEngine';
 import { getSoundscapeTitle } from '../../store/timerAudio';
 import { describeDuration } from './describeDuration';
 import { RunningTimer } from './RunningTimer';
@@ -29,6 +30,9 @@ export function TimerScreen(): ReactElement | null {
       return () => clearTimeout(timeout);
     }
   }, [isShowingZero, isAppVisible]);
+
+  // Android can destroy the activity, and its players, while JavaScript keeps running.
+  useEffect(() => () => dispatch(endTimer()), [dispatch]);
 
   if (run === null) {
     return null;

@@ -23,12 +23,16 @@ const CLOSING_BELL_RELEASE_MS = (CLOSING_BELL_SEC + 2) * 1000;
 
 /** The loop plays on at zero volume until `releaseAfterMs`, because it holds the audio session. */
 function fadeOutAndRelease(
+  { stopwatch }: TimerRun,
   fadeMs: number,
   releaseAfterMs = fadeMs,
 ): AppThunk<void> {
   return (dispatch, getState, { audioPlayer, backgroundTimer, clock }) => {
     const startedAtMs = clock.getNowMs();
-    const { volume } = getState().timer.settings;
+    // The run can end during its fade-in.
+    const playedMs = startedAtMs - (stopwatch.resumedAtMs ?? startedAtMs);
+    const volume =
+      getState().timer.settings.volume * getFadeGain(playedMs, FADE_IN_MS);
 
     function releaseWhenDue(): void {
       if (clock.getNowMs() - startedAtMs >= releaseAfterMs) {
@@ -55,9 +59,11 @@ function completeRun(run: TimerRun, elapsedSec: number): AppThunk<void> {
       dispatch(stopTimer());
     } else if (hasClosingBell) {
       playBell(audioPlayer, 'closing');
-      dispatch(fadeOutAndRelease(CLOSING_FADE_MS, CLOSING_BELL_RELEASE_MS));
+      dispatch(
+        fadeOutAndRelease(run, CLOSING_FADE_MS, CLOSING_BELL_RELEASE_MS),
+      );
     } else {
-      dispatch(fadeOutAndRelease(CLOSING_FADE_MS));
+      dispatch(fadeOutAndRelease(run, CLOSING_FADE_MS));
     }
   };
 }
@@ -130,7 +136,10 @@ export function resumeTimer(): AppThunk<void> {
   };
 }
 
-/** A bell that fell due since the last tick plays after `resumeTimer`. */
+/**
+ * A bell that fell due since the last tick plays after `resumeTimer`. A run with
+ * no time left cannot resume, so it stops instead.
+ */
 export function pauseTimer(): AppThunk<void> {
   return (dispatch, getState, { audioPlayer, backgroundTimer, clock }) => {
     const { run } = getState().timer;
@@ -160,7 +169,7 @@ export function endTimer(): AppThunk<void> {
     } else if (run?.status === 'running') {
       audioPlayer.release(TIMER_CHANNELS.interval);
       dispatch(finishRun(run));
-      dispatch(fadeOutAndRelease(EARLY_END_FADE_MS));
+      dispatch(fadeOutAndRelease(run, EARLY_END_FADE_MS));
     }
   };
 }
