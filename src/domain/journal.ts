@@ -13,6 +13,12 @@ export type JournalEntryType = (typeof JOURNAL_ENTRY_TYPES)[number];
 const MAX_INTENTION_LENGTH = 200;
 const MAX_BODY_LENGTH = 5000;
 
+export function isRitualType(
+  type: JournalEntryType,
+): type is 'intention' | 'reflection' {
+  return type === 'intention' || type === 'reflection';
+}
+
 export function getMaxBodyLength(type: JournalEntryType): number {
   return type === 'intention' ? MAX_INTENTION_LENGTH : MAX_BODY_LENGTH;
 }

@@ -1,7 +1,7 @@
-export interface PickedFile {
-  sizeBytes: number;
-  readText(): Promise<string>;
-}
+export type PickedFile =
+  | { status: 'read'; text: string }
+  | { status: 'tooLarge' }
+  | { status: 'cancelled' };
 
 export interface FileSharing {
   /** Writes a temporary file and opens the share sheet for it. */
@@ -9,7 +9,7 @@ export interface FileSharing {
     fileName: string,
     text: string,
   ): Promise<'shared' | 'dismissed'>;
-  /** null when the user cancels. */
-  pickFile(): Promise<PickedFile | null>;
+  /** Decodes the chosen file as UTF-8. A file larger than `maxBytes` is not read. */
+  pickTextFile(maxBytes: number): Promise<PickedFile>;
   deleteTemporaryFiles(): Promise<void>;
 }

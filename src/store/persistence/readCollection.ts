@@ -3,23 +3,38 @@ import type { Database, RecordSchema } from './database';
 
 /** Enough rows to fill a screen. */
 const FIRST_BATCH_SIZE = 60;
+/** Validating a batch blocks the JavaScript thread; taps and saves run between batches. */
+const BATCH_SIZE = 200;
 
-/** Reads every valid record under `prefix`, newest batch first. */
+/**
+ * Reads every valid record under `prefix`, newest batch first, and counts the
+ * invalid ones.
+ */
 export async function readCollection<Value>(
   database: Database,
   prefix: string,
   schema: RecordSchema<Value>,
   onBatch: (records: Value[]) => void,
-): Promise<void> {
-  // Exclusive, so that a batch never delivers a record that was edited or deleted meanwhile.
+): Promise<{ invalidCount: number }> {
   const keys = await database.runExclusive(() => database.listKeys(prefix));
   const batches = [
     keys.slice(0, FIRST_BATCH_SIZE),
-    ...splitIntoBatches(keys.slice(FIRST_BATCH_SIZE)),
+    ...splitIntoBatches(keys.slice(FIRST_BATCH_SIZE), BATCH_SIZE),
   ];
+  let validCount = 0;
   for (const batch of batches) {
-    await database.runExclusive(async () =>
-      onBatch(await database.readRecords(batch, schema)),
-    );
+    // Exclusive, so that a batch never delivers a record that was edited or deleted meanwhile.
+    await database.runExclusive(async () => {
+      const records = await database.readRecords(batch, schema);
+      validCount += records.length;
+      onBatch(records);
+    });
   }
+  if (validCount === keys.length) {
+    return { invalidCount: 0 };
+  }
+  // A record that was deleted before its batch was read is not invalid.
+  const currentKeys = new Set(await database.listKeys(prefix));
+  const remainingCount = keys.filter(key => currentKeys.has(key)).length;
+  return { invalidCount: Math.max(0, remainingCount - validCount) };
 }

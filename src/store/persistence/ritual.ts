@@ -1,3 +1,4 @@
+import { isRitualType } from '../../domain/journal';
 import type { LocalDate } from '../../types/ayurveda';
 import type { JournalEntry, RitualDay } from '../../types/records';
 import type { Database } from './database';
@@ -12,23 +13,66 @@ export interface Ritual {
   reflection: JournalEntry | null;
 }
 
-async function readEntry(
+function createEmptyRitual(date: LocalDate): Ritual {
+  return { date, middayDone: false, intention: null, reflection: null };
+}
+
+/** One ritual per date, in two batch reads. */
+export async function readRituals(
   database: Database,
-  key: string | null | undefined,
-): Promise<JournalEntry | null> {
-  return key ? database.readRecord(key, journalEntrySchema) : null;
+  dates: readonly LocalDate[],
+): Promise<Ritual[]> {
+  const days = await database.readRecords(
+    dates.map(getRitualKey),
+    ritualDaySchema,
+  );
+  const entryKeys = days
+    .flatMap(day => [day.intentionEntryKey, day.reflectionEntryKey])
+    .filter(key => key !== null);
+  const entries =
+    entryKeys.length === 0
+      ? []
+      : await database.readRecords(entryKeys, journalEntrySchema);
+  const entriesByKey = new Map<string | null, JournalEntry>(
+    entries.map(entry => [getJournalKey(entry), entry]),
+  );
+  return dates.map(date => {
+    const day = days.find(candidate => candidate.date === date);
+    return day === undefined
+      ? createEmptyRitual(date)
+      : {
+          date,
+          middayDone: day.middayDone,
+          intention: entriesByKey.get(day.intentionEntryKey) ?? null,
+          reflection: entriesByKey.get(day.reflectionEntryKey) ?? null,
+        };
+  });
 }
 
 export async function readRitual(
   database: Database,
   date: LocalDate,
 ): Promise<Ritual> {
-  const day = await database.readRecord(getRitualKey(date), ritualDaySchema);
-  const [intention, reflection] = await Promise.all([
-    readEntry(database, day?.intentionEntryKey),
-    readEntry(database, day?.reflectionEntryKey),
+  const [ritual = createEmptyRitual(date)] = await readRituals(database, [
+    date,
   ]);
-  return { date, middayDone: day?.middayDone ?? false, intention, reflection };
+  return ritual;
+}
+
+export function unlinkEntry(ritual: Ritual, { id }: JournalEntry): Ritual {
+  return {
+    ...ritual,
+    intention: ritual.intention?.id === id ? null : ritual.intention,
+    reflection: ritual.reflection?.id === id ? null : ritual.reflection,
+  };
+}
+
+/** Makes `entry` the ritual's intention or reflection, unless another entry already is. */
+export function linkEntry(ritual: Ritual, entry: JournalEntry): Ritual {
+  const unlinkedRitual = unlinkEntry(ritual, entry);
+  return isRitualType(entry.type) && unlinkedRitual[entry.type] === null
+    ? { ...unlinkedRitual, [entry.type]: entry }
+    : unlinkedRitual;
 }
 
 /** The key and record that store `ritual`, for `writeRecords`. */

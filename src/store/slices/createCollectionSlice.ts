@@ -9,6 +9,8 @@ export interface Collection<Item> {
   status: LoadStatus;
   /** Newest first. Partial while `status` is 'loading' or 'failed'. */
   records: readonly Item[];
+  /** Stored records that failed validation, and so are absent from `records`. */
+  invalidCount: number;
 }
 
 export interface CollectionSlice<Name extends string, Item> {
@@ -16,45 +18,81 @@ export interface CollectionSlice<Name extends string, Item> {
   reducer: Reducer<Collection<Item>>;
   actions: {
     statusChanged: ActionCreatorWithPayload<LoadStatus>;
+    loadCompleted: ActionCreatorWithPayload<{ invalidCount: number }>;
     /** Replaces records that have the same id. */
     recordsUpserted: ActionCreatorWithPayload<Item[]>;
     recordRemoved: ActionCreatorWithPayload<string>;
   };
 }
 
+type Comparator<Item> = (left: Item, right: Item) => number;
+
+/** Binary search for the index at which `record` is, or belongs. */
+function findSortedIndex<Item extends { id: string }>(
+  records: readonly Item[],
+  record: Item,
+  compareRecords: Comparator<Item>,
+): number {
+  let startIndex = 0;
+  let endIndex = records.length;
+  while (startIndex < endIndex) {
+    const middleIndex = Math.floor((startIndex + endIndex) / 2);
+    const middleRecord = records[middleIndex] as Item;
+    const order =
+      compareRecords(middleRecord, record) ||
+      compareDescending(middleRecord.id, record.id);
+    if (order < 0) {
+      startIndex = middleIndex + 1;
+    } else {
+      endIndex = middleIndex;
+    }
+  }
+  return startIndex;
+}
+
 /**
  * State for records that load when a screen first needs them. The reducer is
  * plain, because Immer would proxy and freeze thousands of records per action.
+ * `compareNewestFirst` must read only fields that never change for an id.
  */
 export function createCollectionSlice<
   Name extends string,
   Item extends { id: string },
 >(
   name: Name,
-  compareNewestFirst: (left: Item, right: Item) => number,
+  compareNewestFirst: Comparator<Item>,
 ): CollectionSlice<Name, Item> {
   const statusChanged = createAction<LoadStatus>(`${name}/statusChanged`);
+  const loadCompleted = createAction<{ invalidCount: number }>(
+    `${name}/loadCompleted`,
+  );
   const recordsUpserted = createAction<Item[]>(`${name}/recordsUpserted`);
   const recordRemoved = createAction<string>(`${name}/recordRemoved`);
-  const initialState: Collection<Item> = { status: 'idle', records: [] };
+  const initialState: Collection<Item> = {
+    status: 'idle',
+    records: [],
+    invalidCount: 0,
+  };
 
   return {
     reducerPath: name,
-    actions: { statusChanged, recordsUpserted, recordRemoved },
+    actions: { statusChanged, loadCompleted, recordsUpserted, recordRemoved },
     reducer(state = initialState, action) {
       if (statusChanged.match(action)) {
         return { ...state, status: action.payload };
       }
+      if (loadCompleted.match(action)) {
+        return { ...state, ...action.payload, status: 'loaded' };
+      }
       // An idle collection reads these records from storage when it loads.
       if (recordsUpserted.match(action) && state.status !== 'idle') {
-        const upsertedIds = new Set(action.payload.map(record => record.id));
-        const otherRecords = state.records.filter(
-          record => !upsertedIds.has(record.id),
-        );
-        return {
-          ...state,
-          records: otherRecords.concat(action.payload).sort(compareNewestFirst),
-        };
+        const records = state.records.slice();
+        for (const record of action.payload) {
+          const index = findSortedIndex(records, record, compareNewestFirst);
+          const replacedCount = records[index]?.id === record.id ? 1 : 0;
+          records.splice(index, replacedCount, record);
+        }
+        return { ...state, records };
       }
       if (recordRemoved.match(action)) {
         return {

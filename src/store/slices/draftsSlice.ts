@@ -4,6 +4,7 @@ import {
   type EntryTarget,
   type JournalDraft,
 } from '../../domain/journalDraft';
+import { launchRecordsLoaded } from '../actions';
 
 const initialState: JournalDraft[] = [];
 
@@ -19,6 +20,11 @@ export const draftsSlice = createSlice({
     draftRemoved: (drafts, { payload }: PayloadAction<EntryTarget>) =>
       omitDraft(drafts, payload),
   },
+  extraReducers: builder =>
+    builder.addCase(
+      launchRecordsLoaded,
+      (_drafts, action) => action.payload.drafts,
+    ),
 });
 
 export const { draftChanged, draftRemoved } = draftsSlice.actions;

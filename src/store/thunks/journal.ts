@@ -1,10 +1,20 @@
 import { v4 as createUuid } from 'uuid';
-import { findBodyError } from '../../domain/journal';
+import * as v from 'valibot';
+import { isRitualType } from '../../domain/journal';
+import { omitDraft, type EntryTarget } from '../../domain/journalDraft';
 import type { Clock } from '../../services/Clock';
+import type { LocalDate } from '../../types/ayurveda';
 import type { JournalEntry } from '../../types/records';
+import { DRAFTS_KEY, getStorableDrafts } from '../persistence/drafts';
 import { getJournalKey, KEY_PREFIXES } from '../persistence/keys';
-import { readRitual, toRitualRecord } from '../persistence/ritual';
+import {
+  linkEntry,
+  readRitual,
+  toRitualRecord,
+  unlinkEntry,
+} from '../persistence/ritual';
 import { journalEntrySchema } from '../persistence/schemas/journal';
+import { draftRemoved } from '../slices/draftsSlice';
 import { journalSlice } from '../slices/journalSlice';
 import { ritualSaved } from '../slices/ritualSlice';
 import type { AppThunk } from '../store';
@@ -22,37 +32,85 @@ export function createJournalEntry(
   return { id: createUuid(), ...fields, createdAt, updatedAt: createdAt };
 }
 
-/** An intention or reflection also becomes that moment of its date's ritual. */
+/** `updatedAt` increases even when the clock was set back, because import keeps the later edit. */
+function replaceBody(
+  entry: JournalEntry,
+  body: string,
+  nowMs: number,
+): JournalEntry {
+  const updatedAtMs = Math.max(nowMs, Date.parse(entry.updatedAt) + 1);
+  return { ...entry, body, updatedAt: new Date(updatedAtMs).toISOString() };
+}
+
+/**
+ * Stores the entry, updates its date's ritual and clears its draft in one write.
+ * A new intention for a date that has one replaces that intention's text.
+ */
 export function saveJournalEntry(editedEntry: JournalEntry): AppThunk {
-  return (dispatch, _getState, { clock, database }) =>
+  return (dispatch, getState, { clock, database }) =>
     database.runExclusive(async ({ writeRecords }) => {
-      const bodyError = findBodyError(editedEntry.type, editedEntry.body);
-      if (bodyError !== null) {
-        throw new RangeError(
-          `body of entry ${editedEntry.id} is invalid: ${bodyError}`,
-        );
-      }
-      const entry = {
-        ...editedEntry,
-        updatedAt: new Date(clock.getNowMs()).toISOString(),
-      };
-      const isRitualEntry =
-        entry.type === 'intention' || entry.type === 'reflection';
-      const ritual = isRitualEntry
-        ? {
-            ...(await readRitual(database, entry.localDate)),
-            [entry.type]: entry,
-          }
-        : null;
+      const { type, body, localDate, sessionId } = editedEntry;
+      const [storedEntry, storedRitual] = await Promise.all([
+        database.readRecord(getJournalKey(editedEntry), journalEntrySchema),
+        isRitualType(type) ? readRitual(database, localDate) : null,
+      ]);
+      const previousEntry =
+        storedEntry ?? (type === 'intention' ? storedRitual?.intention : null);
+      const entry = v.parse(
+        journalEntrySchema,
+        previousEntry
+          ? replaceBody(previousEntry, body, clock.getNowMs())
+          : editedEntry,
+      );
+      const ritual = storedRitual && linkEntry(storedRitual, entry);
+      const draftTarget: EntryTarget = storedEntry
+        ? { entry }
+        : { type, localDate, sessionId: sessionId ?? undefined };
 
       await writeRecords({
         ...(ritual && toRitualRecord(ritual)),
         [getJournalKey(entry)]: entry,
+        [DRAFTS_KEY]: getStorableDrafts(
+          omitDraft(getState().drafts, draftTarget),
+        ),
       });
 
       dispatch(journalSlice.actions.recordsUpserted([entry]));
       if (ritual) {
         dispatch(ritualSaved(ritual));
       }
+      dispatch(draftRemoved(draftTarget));
     });
+}
+
+/**
+ * Storage cannot write and remove atomically. The copies of the text in the ritual
+ * day and the draft go first, so that a failure of either step keeps the entry.
+ */
+export function deleteJournalEntry(entry: JournalEntry): AppThunk {
+  return (dispatch, getState, { database }) =>
+    database.runExclusive(async ({ removeRecords, writeRecords }) => {
+      const ritual = await readRitual(database, entry.localDate);
+      const isRitualIntention = ritual.intention?.id === entry.id;
+
+      await writeRecords({
+        ...(isRitualIntention &&
+          toRitualRecord({ ...ritual, intention: { ...entry, body: '' } })),
+        [DRAFTS_KEY]: getStorableDrafts(
+          omitDraft(getState().drafts, { entry }),
+        ),
+      });
+      await removeRecords([getJournalKey(entry)]);
+
+      dispatch(journalSlice.actions.recordRemoved(entry.id));
+      dispatch(ritualSaved(unlinkEntry(ritual, entry)));
+      dispatch(draftRemoved({ entry }));
+    });
+}
+
+export function readIntention(
+  localDate: LocalDate,
+): AppThunk<Promise<JournalEntry | null>> {
+  return async (_dispatch, _getState, { database }) =>
+    (await readRitual(database, localDate)).intention;
 }

@@ -18,12 +18,18 @@ export function loadCollection<Item>(
     }
     dispatch(actions.statusChanged('loading'));
     try {
-      await readCollection(database, keyPrefix, schema, records =>
-        dispatch(actions.recordsUpserted(records)),
+      const result = await readCollection(
+        database,
+        keyPrefix,
+        schema,
+        records => dispatch(actions.recordsUpserted(records)),
       );
-      dispatch(actions.statusChanged('loaded'));
+      dispatch(actions.loadCompleted(result));
     } catch {
-      dispatch(actions.statusChanged('failed'));
+      // "Delete all my data" aborts the load and resets the status to 'idle'.
+      if (getState()[reducerPath].status === 'loading') {
+        dispatch(actions.statusChanged('failed'));
+      }
     }
   };
 }
