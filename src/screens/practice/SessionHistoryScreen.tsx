@@ -1,6 +1,90 @@
-import type { ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { LoadingIndicator } from '../../components/LoadingIndicator';
+import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/screen/StackScreen';
+import { StatusMessage } from '../../components/StatusMessage';
+import { Timeline } from '../../components/timeline/Timeline';
+import { formatCount } from '../../domain/format';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectNotesBySessionId } from '../../store/selectors/journal';
+import { loadJournal } from '../../store/thunks/journal';
+import { loadSessions } from '../../store/thunks/sessions';
+import { spacing } from '../../theme/layout';
+import type { ScreenProps } from '../../types/routes';
+import { SessionRow } from './SessionRow';
 
-export function SessionHistoryScreen(): ReactElement {
-  return <StackScreen title="Past sessions">{null}</StackScreen>;
+export function SessionHistoryScreen({
+  navigation,
+}: ScreenProps<'SessionHistory'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const { status, records, invalidCount } = useAppSelector(
+    state => state.sessions,
+  );
+  const journalStatus = useAppSelector(state => state.journal.status);
+  const notesBySessionId = useAppSelector(selectNotesBySessionId);
+
+  const loadHistory = useCallback(() => {
+    dispatch(loadSessions());
+    dispatch(loadJournal());
+  }, [dispatch]);
+  useEffect(loadHistory, [loadHistory]);
+
+  const header = (
+    <View style={styles.header}>
+      {(status === 'failed' || journalStatus === 'failed') && (
+        <>
+          <ErrorNotice
+            title="Your sessions didn't finish opening"
+            message="Nothing has been changed or lost."
+          />
+          <Button label="Try again" variant="secondary" onPress={loadHistory} />
+        </>
+      )}
+      {invalidCount > 0 && (
+        <Notice
+          tone="pitta"
+          title={`${formatCount(invalidCount, 'session')} can't be read`}
+        />
+      )}
+    </View>
+  );
+  const emptyMessage = (
+    <StatusMessage
+      subject="sessions"
+      title="No sessions yet"
+      message="Each breath practice, timer and guided meditation is listed here, with any note you add."
+    >
+      <Button label="Choose a practice" onPress={navigation.goBack} />
+    </StatusMessage>
+  );
+
+  return (
+    <StackScreen title="Past sessions">
+      {contentStyle => (
+        <Timeline
+          records={records}
+          renderRecord={session => (
+            <SessionRow
+              session={session}
+              note={notesBySessionId.get(session.id)}
+              canAddNote={journalStatus === 'loaded'}
+            />
+          )}
+          contentContainerStyle={contentStyle}
+          ListHeaderComponent={header}
+          ListEmptyComponent={status === 'loaded' ? emptyMessage : null}
+          ListFooterComponent={
+            status === 'loading' ? (
+              <LoadingIndicator label="Opening your sessions" />
+            ) : null
+          }
+        />
+      )}
+    </StackScreen>
+  );
 }
+
+const styles = StyleSheet.create({ header: { gap: spacing.cardGap } });

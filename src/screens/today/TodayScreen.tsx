@@ -14,6 +14,7 @@ import { PicksSection } from './PicksSection';
 import { RitualSection } from './ritual/RitualSection';
 import { ShortcutRow } from './ShortcutRow';
 import { TodayHeader } from './TodayHeader';
+import { useScrollAboveKeyboard } from './useScrollAboveKeyboard';
 
 export function TodayScreen({
   route,
@@ -22,6 +23,7 @@ export function TodayScreen({
   const timeOfDay = useAppSelector(selectTimeOfDay);
   const primaryDosha = useAppSelector(selectPrimaryDosha);
   const scrollRef = useRef<ScrollView>(null);
+  useScrollAboveKeyboard(scrollRef);
 
   // Each tapped reminder gives new params. The ritual is at the top.
   useEffect(() => {

@@ -1,66 +1,42 @@
-import { useState, type ReactElement } from 'react';
-import { Button } from '../../../components/Button';
-import { ErrorNotice } from '../../../components/ErrorNotice';
-import { TextField } from '../../../components/TextField';
-import { findBodyError } from '../../../domain/journal';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useServices } from '../../../services/Services';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import {
-  createJournalEntry,
-  saveJournalEntry,
-} from '../../../store/thunks/journal';
+import type { ReactElement } from 'react';
+import { formatLocalDate } from '../../../domain/format';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { useAppSelector } from '../../../store/hooks';
+import type { LocalDate } from '../../../types/ayurveda';
+import { getEntryPrompt } from '../../journal/entryTypes';
+import { IntentionForm } from './IntentionForm';
 import { RitualCard } from './RitualCard';
 
-export function IntentionCard(): ReactElement {
-  const dispatch = useAppDispatch();
-  const { clock } = useServices();
-  const { date, intention } = useAppSelector(state => state.ritual);
-  const [editedBody, setEditedBody] = useState<string | null>(null);
-  const body = editedBody ?? '';
-  const saving = useAsyncAction(async () => {
-    const entry =
-      intention ??
-      createJournalEntry(clock, {
-        type: 'intention',
-        body,
-        localDate: date,
-        sessionId: null,
-      });
-    await dispatch(saveJournalEntry({ ...entry, body }));
-    setEditedBody(null);
-  });
+interface Props {
+  /** null shows the saved intention in place of the field. */
+  formDate: LocalDate | null;
+}
 
-  if (intention !== null && editedBody === null) {
+export function IntentionCard({ formDate }: Props): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { date, intention } = useAppSelector(state => state.ritual);
+
+  if (formDate !== null) {
+    const detail =
+      formDate === date
+        ? getEntryPrompt('intention', date)
+        : `Unsaved, for ${formatLocalDate(formDate, 'EEEE d MMMM')}`;
     return (
-      <RitualCard
-        moment="morning"
-        detail={intention.body}
-        isDone
-        onPress={() => setEditedBody(intention.body)}
-      />
+      <RitualCard moment="morning" detail={detail} isDone={false}>
+        <IntentionForm localDate={formDate} />
+      </RitualCard>
     );
   }
   return (
-    <RitualCard
-      moment="morning"
-      detail="How will you meet today?"
-      isDone={false}
-    >
-      <TextField
-        label="Your intention"
-        placeholder="Today I will..."
-        value={body}
-        onChangeText={setEditedBody}
+    intention && (
+      <RitualCard
+        moment="morning"
+        detail={intention.body.trim()}
+        isDone
+        onPress={() =>
+          navigation.navigate('JournalEditor', { entry: intention })
+        }
       />
-      {saving.hasFailed && <ErrorNotice />}
-      {body !== '' && (
-        <Button
-          label="Save intention"
-          isDisabled={findBodyError('intention', body) !== null}
-          onPress={saving.runAction}
-        />
-      )}
-    </RitualCard>
+    )
   );
 }

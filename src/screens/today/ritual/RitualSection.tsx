@@ -1,44 +1,37 @@
 import type { ReactElement } from 'react';
-import { catalog } from '../../../catalog';
 import { Section } from '../../../components/Section';
 import { formatMinutes } from '../../../domain/format';
-import { getReflectionPrompt } from '../../../domain/journal';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useContentNavigation } from '../../../hooks/useContentNavigation';
 import { useAppSelector } from '../../../store/hooks';
 import { selectDailyPicks } from '../../../store/selectors/picks';
+import { DraftCards } from '../../journal/DraftCards';
 import { IntentionCard } from './IntentionCard';
+import { ReflectionCard } from './ReflectionCard';
 import { RitualCard } from './RitualCard';
+import { useIntentionFormDate } from './useIntentionFormDate';
 
 export function RitualSection(): ReactElement {
-  const navigation = useAppNavigation();
   const { openContent } = useContentNavigation();
   const { technique } = useAppSelector(selectDailyPicks);
-  const { date, middayDone, reflection } = useAppSelector(
-    state => state.ritual,
-  );
+  const middayDone = useAppSelector(state => state.ritual.middayDone);
+  const formDate = useIntentionFormDate();
   return (
     <Section title="Your ritual">
-      <IntentionCard />
+      <DraftCards
+        excludedTarget={
+          formDate === null
+            ? undefined
+            : { type: 'intention', localDate: formDate }
+        }
+      />
+      <IntentionCard formDate={formDate} />
       <RitualCard
         moment="midday"
         detail={`${technique.title} · ${formatMinutes(technique.durationSec)}`}
         isDone={middayDone}
         onPress={() => openContent(technique)}
       />
-      <RitualCard
-        moment="night"
-        detail={getReflectionPrompt(catalog.reflectionPrompts, date)}
-        isDone={reflection !== null}
-        onPress={() =>
-          navigation.navigate(
-            'JournalEditor',
-            reflection
-              ? { entry: reflection }
-              : { type: 'reflection', localDate: date },
-          )
-        }
-      />
+      <ReflectionCard />
     </Section>
   );
 }

@@ -1,0 +1,55 @@
+import { useState } from 'react';
+import {
+  findDraft,
+  getTargetFields,
+  type EntryTarget,
+} from '../../domain/journalDraft';
+import { useServices } from '../../services/Services';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { updateDraft } from '../../store/thunks/drafts';
+import {
+  createJournalEntry,
+  saveJournalEntry,
+} from '../../store/thunks/journal';
+
+interface EntryForm {
+  /** The draft's text, or else the saved text. */
+  body: string;
+  hasChanges: boolean;
+  /** True while the typed text exists only in memory. */
+  hasDraftFailed: boolean;
+  changeBody(body: string): void;
+  discardChanges(): void;
+  saveEntry(): Promise<void>;
+}
+
+/** Stores every change as a draft at once, so a killed process loses nothing. */
+export function useEntryForm(target: EntryTarget): EntryForm {
+  const dispatch = useAppDispatch();
+  const { clock } = useServices();
+  const [hasDraftFailed, setHasDraftFailed] = useState(false);
+  const draft = useAppSelector(state => findDraft(state.drafts, target));
+  const fields = getTargetFields(target);
+  const body = draft?.body ?? fields.body;
+  const hasChanges = body.trim() !== fields.body.trim();
+
+  function changeBody(newBody: string): void {
+    dispatch(updateDraft({ target, body: newBody })).then(
+      () => setHasDraftFailed(false),
+      () => setHasDraftFailed(true),
+    );
+  }
+
+  return {
+    body,
+    hasChanges,
+    hasDraftFailed: hasDraftFailed && hasChanges,
+    changeBody,
+    discardChanges: () => changeBody(fields.body),
+    saveEntry() {
+      const entry =
+        'entry' in target ? target.entry : createJournalEntry(clock, fields);
+      return dispatch(saveJournalEntry({ ...entry, body }));
+    },
+  };
+}
