@@ -29,8 +29,7 @@ export function GuideScreen(): ReactElement {
           The ideas behind your day
         </AppText>
         <AppText color={onDarkColors.textSecondary}>
-          Read in order or dip in. Each chapter lasts about as long as a cup of
-          tea.
+          Read in order or dip in. Each chapter takes a few minutes.
         </AppText>
       </GradientCard>
       <DeferredContent>

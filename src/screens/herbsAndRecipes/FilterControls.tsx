@@ -33,8 +33,8 @@ export function FilterControls({ filter, onChange }: Props): ReactElement {
   const season = useAppSelector(selectSeason);
   const suitedDetail =
     dosha === null
-      ? `Now only ${getSeasonName(season)}`
-      : `Now only ${getDoshaName(dosha)} in ${getSeasonName(season)}`;
+      ? `Filtered to ${getSeasonName(season)}`
+      : `Filtered to ${getDoshaName(dosha)} in ${getSeasonName(season)}`;
   return (
     <View style={styles.controls}>
       <SearchField

@@ -2,14 +2,18 @@ import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconMinus from '@tabler/icons-react-native/IconMinus';
 import type { ReactElement } from 'react';
 import { catalog } from '../../catalog';
+import { getDoshaName } from '../../catalog/queries';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ContentCard } from '../../components/ContentCard';
 import { ListRow } from '../../components/ListRow';
 import { formatList } from '../../domain/format';
+import { CALMING_TASTES } from '../../domain/tastes';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import type { Season } from '../../types/ayurveda';
+import { useAppSelector } from '../../store/hooks';
+import { selectPrimaryDosha } from '../../store/selectors/profile';
+import type { Dosha, Season } from '../../types/ayurveda';
 import { CardGroup } from './CardGroup';
 import { useSeasonItems } from './useSeasonItems';
 
@@ -19,16 +23,24 @@ interface Props {
 
 const RECIPE_COUNT = 3;
 
+function describeTastes(season: Season, dosha: Dosha | null): string {
+  const { name, favouredTastes } = catalog.seasonTexts[season];
+  const seasonAdvice = `${name} calls for ${formatList(favouredTastes)} food.`;
+  return dosha === null
+    ? seasonAdvice
+    : `${seasonAdvice} Your ${getDoshaName(dosha)} is calmed by ${formatList(CALMING_TASTES[dosha])} tastes all year.`;
+}
+
 export function SeasonFoods({ season }: Props): ReactElement {
   const navigation = useAppNavigation();
+  const dosha = useAppSelector(selectPrimaryDosha);
   const { suitedLabel, suitedItems } = useSeasonItems('recipe', season);
-  const { favouredTastes, foodsToFavour, foodsToReduce } =
-    catalog.seasonTexts[season];
+  const { foodsToFavour, foodsToReduce } = catalog.seasonTexts[season];
   return (
     <>
       <CardGroup title="Favour">
         <Card>
-          <AppText>{`Lean towards food that tastes ${formatList(favouredTastes)}.`}</AppText>
+          <AppText>{describeTastes(season, dosha)}</AppText>
           {foodsToFavour.map(food => (
             <ListRow key={food.title} icon={IconCheck} {...food} />
           ))}

@@ -8,6 +8,7 @@ import { YearWheel } from '../../components/illustrations/diagrams/YearWheel';
 import { SEASON_ICONS } from '../../components/seasonIcons';
 import { Section } from '../../components/Section';
 import { WrapRow } from '../../components/WrapRow';
+import { formatLocalDate } from '../../domain/format';
 import { listUpcomingSeasonSpans } from '../../domain/seasonYear';
 import { useAppSelector } from '../../store/hooks';
 import {
@@ -17,7 +18,6 @@ import {
 import { radii } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import { formatSeasonDates } from './formatSeasonDates';
-import { formatLocalDate } from '../../domain/format';
 
 /** The year wheel, with the same seasons and dates as a list. */
 export function YearSection(): ReactElement {

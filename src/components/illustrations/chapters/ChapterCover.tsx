@@ -12,7 +12,7 @@ interface Props {
   topInsetRatio?: number;
 }
 
-/** Fills its parent. Every cover sets its own subject on the same halo and hills. */
+/** Fills its parent. The shared backdrop is cropped to fit; the chapter's subject stays whole. */
 export const ChapterCover = memo(
   ({ chapterId, topInsetRatio = 0 }: Props): ReactElement => {
     const cover = FOUNDATION_COVERS[chapterId] ?? EXTENDED_COVERS[chapterId];
@@ -21,30 +21,39 @@ export const ChapterCover = memo(
     }
     const { topColor, bottomColor, subject } = cover;
     const hillColor = mixColors(topColor, bottomColor, 0.55);
+    const top = -100 * topInsetRatio;
+    const height = 100 - top;
     return (
-      <FillSvg
-        viewBox={`-130 ${-100 * topInsetRatio} 260 ${100 * (1 + topInsetRatio)}`}
-        preserveAspectRatio="xMidYMax slice"
-        backgroundColor={topColor}
-      >
-        <Backdrop
-          colors={`${topColor} ${mixColors(topColor, bottomColor, 0.35)} ${bottomColor}`}
-        />
-        <Circle cy={54} r={45} fill="#FFFFFF12" />
-        <Shapes
-          d={SPARKLE}
-          at="-52 24 1.3, 55 34, 46 14 .7, -76 44 .8, 88 20 1.2, -108 18, 116 46 .8"
-          fill="#FFF3D1B0"
-        />
-        <Hills y="70 80 72 84 74 68 78" colors={`${hillColor} ${topColor}`} />
-        <Shapes
-          d={SPRIG}
-          at="-58 94 3.6 -12, 59 94 3 14, -96 94 4.6 6, 100 94 4.2 -8"
-          fill={topColor}
-        />
-        <Hills y="88 92 86 92 88" colors={`${topColor} ${topColor}`} />
-        {subject}
-      </FillSvg>
+      <>
+        <FillSvg
+          viewBox={`-130 ${top} 260 ${height}`}
+          preserveAspectRatio="xMidYMax slice"
+          backgroundColor={topColor}
+        >
+          <Backdrop
+            colors={`${topColor} ${mixColors(topColor, bottomColor, 0.35)} ${bottomColor}`}
+          />
+          <Shapes
+            d={SPARKLE}
+            at="-52 24 1.3, 55 34, 46 14 .7, -76 44 .8, 88 20 1.2, -108 18, 116 46 .8"
+            fill="#FFF3D1B0"
+          />
+          <Hills y="70 80 72 84 74 68 78" colors={`${hillColor} ${topColor}`} />
+          <Shapes
+            d={SPRIG}
+            at="-58 94 3.6 -12, 59 94 3 14, -96 94 4.6 6, 100 94 4.2 -8"
+            fill={topColor}
+          />
+          <Hills y="88 92 86 92 88" colors={`${topColor} ${topColor}`} />
+        </FillSvg>
+        <FillSvg
+          viewBox={`-45 ${top} 90 ${height}`}
+          preserveAspectRatio="xMidYMax meet"
+        >
+          <Circle cy={54} r={44} fill="#FFFFFF12" />
+          {subject}
+        </FillSvg>
+      </>
     );
   },
 );

@@ -8,7 +8,7 @@ export interface Cover {
   /** Dark enough for white text. */
   topColor: string;
   bottomColor: string;
-  /** Stays in x -40..40 and y 12..92, which a list card's crop shows. */
+  /** Stays in x -40..40 and y 12..92. */
   subject: ReactElement;
 }
 

@@ -20,7 +20,7 @@ import {
 import { RingLabel } from './RingLabel';
 
 const BASELINE_RADIUS = 30;
-const LEVEL_HEIGHT = 96;
+const LEVEL_HEIGHT = 100;
 const PEAK_LABEL_RADIUS = 72;
 const CURVE_STEP_ANGLE = 3;
 const CLOCKWISE_ARROW = 'M0 -15A15 15 0 1 1 -13 -7.5M-19 -5L-12.6 -8.4L-10 -2';
@@ -79,7 +79,7 @@ export function SeasonalCycleDiagram(): ReactElement {
             key={dosha}
             d={createCurvePath(dosha)}
             fill={tones[dosha].fill}
-            fillOpacity={0.45}
+            fillOpacity={0.38}
             stroke={tones[dosha].fill}
             strokeWidth={1.5}
           />

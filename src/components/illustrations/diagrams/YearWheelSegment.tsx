@@ -36,11 +36,13 @@ const MINIATURES: Record<
   shishira: {
     groundColor: '#D5E4F2',
     subject: (
-      <Peaks
-        at="-9 -55 1.1 -12, 9 -55 1.1 12, 0 -59 1.6"
-        colors="#6C8BB8 #9DB7D8"
-        snow="#FFF"
-      />
+      <G transform="scale(1 1.9)">
+        <Peaks
+          at="-11 -28 1 -10, 11 -28 1 10, 0 -27.5 1.6"
+          colors="#4F6FA3 #7F9CC6"
+          snow="#FFF"
+        />
+      </G>
     ),
   },
   vasanta: {

@@ -5,9 +5,9 @@ import { SEASONS, type Dosha, type Season } from '../../../types/ayurveda';
 /** Illustrative heights: the texts give an order of stages and no quantities. */
 const TREND_LEVELS = {
   steady: 0,
-  accumulates: 0.5,
+  accumulates: 0.4,
   aggravated: 1,
-  subsides: 0.25,
+  subsides: 0.15,
 };
 
 export function getSeasonWithTrend(

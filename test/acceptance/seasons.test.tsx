@@ -1,0 +1,158 @@
+import { screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createProfile } from '../../dev/scenarios/profile';
+import {
+  advanceClock,
+  expectVisibleText,
+  openTab,
+  pressButton,
+  pressControl,
+  typeText,
+} from '../helpers/interactions';
+import { renderApp } from '../helpers/renderApp';
+
+const SEARCH_LABEL = 'Search name or ingredient';
+
+function renderFreeApp(now?) {
+  return renderApp({ now, records: { profile: createProfile() } });
+}
+
+function expectUnlockScreen() {
+  expect(screen.getByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
+}
+
+describe('Seasons', () => {
+  it('changes season at midnight on the 15th', async () => {
+    await renderFreeApp('2027-03-14T23:59');
+    await openTab('Seasons');
+
+    await advanceClock(60_000);
+
+    expectVisibleText('Now · 15 Mar to 14 May');
+  });
+
+  it('keeps the current season marked while another is browsed', async () => {
+    await renderFreeApp();
+    await openTab('Seasons');
+
+    await pressControl('radio', 'Grishma');
+
+    expect(
+      screen.getByRole('radio', { name: 'Hemanta, now' }),
+    ).not.toBeChecked();
+  });
+
+  it('keeps the browsed season after one of its practices is closed', async () => {
+    await renderFreeApp();
+    await openTab('Seasons');
+    await pressControl('radio', 'Grishma');
+
+    await pressButton(/Bathe in cool water/);
+    await pressButton('Go back');
+
+    expectVisibleText('About Grishma');
+  });
+
+  it('returns to the current season when the tab is reopened', async () => {
+    await renderFreeApp();
+    await openTab('Seasons');
+    await pressControl('radio', 'Grishma');
+
+    await openTab('Today');
+    await openTab('Seasons');
+
+    expectVisibleText('About Hemanta');
+  });
+});
+
+describe('Herbs & Recipes', () => {
+  async function searchCatalog(query) {
+    await renderFreeApp();
+    await pressButton('Recipes');
+    await typeText(SEARCH_LABEL, query);
+  }
+
+  async function openLiquoriceSource() {
+    await searchCatalog('liquorice');
+    await pressButton(/Liquorice/);
+    await pressButton(/Sources/);
+    await pressControl('link', /Licorice Root/);
+  }
+
+  it('offers the matches that the filters hide', async () => {
+    await searchCatalog('withania');
+
+    await pressButton('Look through everything');
+
+    expectVisibleText('Ashwagandha');
+  });
+
+  it('returns to the list from a search with no result', async () => {
+    await searchCatalog('pizza');
+
+    await pressButton('Back to the list');
+
+    expectVisibleText('Triphala');
+  });
+
+  it('opens Unlock for a locked recipe', async () => {
+    await searchCatalog('kheer');
+
+    await pressButton(/Rice Kheer/);
+
+    expectUnlockScreen();
+  });
+
+  it("opens a herb's source in the browser", async () => {
+    Linking.openURL.mockResolvedValueOnce(undefined);
+
+    await openLiquoriceSource();
+
+    expect(Linking.openURL).toHaveBeenLastCalledWith(
+      'https://nccih.nih.gov/health/licorice-root',
+    );
+  });
+
+  it('reports a source that cannot be opened', async () => {
+    Linking.openURL.mockRejectedValueOnce(
+      new Error('No activity handles the URL'),
+    );
+
+    await openLiquoriceSource();
+
+    expectVisibleText("That link didn't open");
+  });
+});
+
+describe('Guide', () => {
+  async function openChapter(title) {
+    await renderFreeApp();
+    await pressButton('Guide');
+    await pressButton(title);
+  }
+
+  it('goes back to the list from the next chapter', async () => {
+    await openChapter(/The three doshas/);
+
+    await pressButton(/Next chapter/);
+    await pressButton('Go back');
+
+    expectVisibleText('Foundations');
+  });
+
+  it('opens Unlock after the last free chapter', async () => {
+    await openChapter(/The six seasons/);
+
+    await pressButton(/Next chapter/);
+
+    expectUnlockScreen();
+  });
+
+  it('follows a link from a chapter to a tab', async () => {
+    await openChapter(/The six seasons/);
+
+    await pressButton(/See the current season/);
+
+    expectVisibleText('About Hemanta');
+  });
+});
