@@ -1,8 +1,9 @@
 import IconCalendar from '@tabler/icons-react-native/IconCalendar';
 import type { ReactElement } from 'react';
 import { getSeasonName } from '../catalog/queries';
-import { SEASONS } from '../types/ayurveda';
+import { SEASONS, type Season } from '../types/ayurveda';
 import type { ContentItem } from '../types/content';
+import type { IconComponent } from '../types/icon';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
 import { DoshaChip } from './DoshaChip';
@@ -13,6 +14,22 @@ interface Props {
   item: Pick<ContentItem, 'doshas' | 'seasons'>;
 }
 
+function listSeasonChips(
+  seasons: readonly Season[],
+): { label: string; icon: IconComponent }[] {
+  if (seasons.length < SEASONS.length - 1) {
+    return seasons.map(season => ({
+      label: getSeasonName(season),
+      icon: SEASON_ICONS[season],
+    }));
+  }
+  const excludedSeason = SEASONS.find(season => !seasons.includes(season));
+  const label = excludedSeason
+    ? `All seasons but ${getSeasonName(excludedSeason)}`
+    : 'All seasons';
+  return [{ label, icon: IconCalendar }];
+}
+
 /** The doshas and seasons that `item` suits. */
 export function SuitabilityChips({ item }: Props): ReactElement {
   return (
@@ -21,18 +38,9 @@ export function SuitabilityChips({ item }: Props): ReactElement {
       {item.doshas.map(dosha => (
         <DoshaChip key={dosha} dosha={dosha} />
       ))}
-      {item.seasons.length === SEASONS.length ? (
-        <Chip label="All seasons" icon={IconCalendar} tone="neutral" />
-      ) : (
-        item.seasons.map(season => (
-          <Chip
-            key={season}
-            label={getSeasonName(season)}
-            icon={SEASON_ICONS[season]}
-            tone="neutral"
-          />
-        ))
-      )}
+      {listSeasonChips(item.seasons).map(chip => (
+        <Chip key={chip.label} tone="neutral" {...chip} />
+      ))}
     </WrapRow>
   );
 }

@@ -13,8 +13,9 @@ import {
   selectSeason,
   selectTimeOfDay,
 } from '../../store/selectors/calendar';
-import { gradients, onDarkColors } from '../../theme/colors';
+import { darkTheme, gradients, onDarkColors } from '../../theme/colors';
 import { radii } from '../../theme/layout';
+import { useTheme } from '../../theme/useTheme';
 import type { Season } from '../../types/ayurveda';
 import { formatSeasonDates } from './formatSeasonDates';
 
@@ -26,6 +27,7 @@ const LAND_HEIGHT = 96;
 
 /** Only the current season has today's sky and moon. */
 export function SeasonCard({ season }: Props): ReactElement {
+  const { isDark } = useTheme();
   const isCurrent = useAppSelector(selectSeason) === season;
   const timeOfDay = useAppSelector(selectTimeOfDay);
   const localDate = useAppSelector(selectLocalDate);
@@ -36,7 +38,7 @@ export function SeasonCard({ season }: Props): ReactElement {
   const { name, subtitle, qualities } = catalog.seasonTexts[season];
 
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, isDark && styles.darkCard]}>
       <SeasonLandscape
         season={season}
         timeOfDay={isCurrent ? timeOfDay : 'midday'}
@@ -77,6 +79,8 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: gradients.hero[0],
   },
+  // A night sky is as dark as the screen behind it.
+  darkCard: { borderWidth: 1, borderColor: darkTheme.colors.border },
   row: { flexDirection: 'row' },
   titles: { flex: 1 },
   moon: { margin: -8 },

@@ -1,7 +1,7 @@
 import { Fragment, type ReactElement } from 'react';
 import { Path } from 'react-native-svg';
 import { getDoshaName } from '../../../catalog/queries';
-import { formatList, formatWallTime } from '../../../domain/format';
+import { formatWallTime } from '../../../domain/format';
 import { DOSHA_PERIODS } from '../../../domain/timeOfDay';
 import { useTheme } from '../../../theme/useTheme';
 import type { Dosha } from '../../../types/ayurveda';
@@ -38,12 +38,12 @@ const DAY_AND_NIGHT = (
 );
 
 function describeHours(dosha: Dosha): string {
-  return formatList(
-    DOSHA_PERIODS.filter(period => period.dosha === dosha).map(
+  return DOSHA_PERIODS.filter(period => period.dosha === dosha)
+    .map(
       ({ startHour, endHour }) =>
         `${formatWallTime(startHour)} to ${formatWallTime(endHour)}`,
-    ),
-  );
+    )
+    .join(', ');
 }
 
 export function DoshaClockDiagram(): ReactElement {

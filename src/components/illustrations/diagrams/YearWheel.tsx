@@ -72,15 +72,15 @@ export function YearWheel({ localDate, hemisphere }: Props): ReactElement {
           strokeWidth={2}
         />
       </G>
-      <DiagramLabel text="Today" y={-20} color={colors.primary} />
+      <DiagramLabel text="Today" y={-18} color={colors.primary} />
       <DiagramLabel
         text={`Day ${dayOfSeason}`}
-        fontSize={19}
+        fontSize={17}
         weight="semiBold"
       />
       <DiagramLabel
         text={`of ${dayCount}`}
-        y={20}
+        y={18}
         color={colors.textMuted}
         weight="regular"
       />

@@ -25,9 +25,7 @@ describe('the text equivalent of', () => {
   it("the dosha clock gives both of a dosha's periods", () => {
     render(<DoshaClockDiagram />);
 
-    expect(
-      screen.getByText('10 am to 2 pm and 10 pm to 2 am'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('10 am to 2 pm, 10 pm to 2 am')).toBeOnTheScreen();
   });
 
   it("the seasonal cycle gives a dosha's three stages", () => {
