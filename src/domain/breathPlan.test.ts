@@ -1,5 +1,10 @@
 import { getItem, listItems } from '../catalog/queries';
-import { buildBreathPlan, getBreathPosition, hasHolds } from './breathPlan';
+import {
+  buildBreathPlan,
+  getBreathPosition,
+  getRoundEndMs,
+  hasHolds,
+} from './breathPlan';
 
 const nadiShodhana = getItem('technique', 'nadi-shodhana');
 const kapalabhati = getItem('technique', 'kapalabhati');
@@ -177,6 +182,18 @@ describe('getBreathPosition', () => {
 
   it('rejects an elapsedMs of NaN', () => {
     expect(() => getBreathPosition(strokePlan, NaN)).toThrow(RangeError);
+  });
+});
+
+describe('getRoundEndMs', () => {
+  it.each([
+    [0, 0],
+    [1, 20000],
+    [2, 70000],
+  ])('for Kapalabhati round %i returns %i', (roundNumber, expectedMs) => {
+    expect(
+      getRoundEndMs(buildBreathPlan(kapalabhati, 3, false), roundNumber),
+    ).toBe(expectedMs);
   });
 });
 

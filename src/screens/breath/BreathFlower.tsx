@@ -28,7 +28,6 @@ const LAYERS = [
     tintRatio: 0.15,
     opacity: 0.2,
     closedScale: 0.5,
-    closedAngle: -24,
   },
   {
     length: 45,
@@ -36,7 +35,6 @@ const LAYERS = [
     tintRatio: 0.5,
     opacity: 0.26,
     closedScale: 0.52,
-    closedAngle: -24,
   },
   {
     length: 36,
@@ -44,7 +42,6 @@ const LAYERS = [
     tintRatio: 0.7,
     opacity: 0.34,
     closedScale: 0.58,
-    closedAngle: 20,
   },
   {
     length: 28,
@@ -52,7 +49,6 @@ const LAYERS = [
     tintRatio: 0,
     opacity: 0.5,
     closedScale: 0.66,
-    closedAngle: 20,
   },
   {
     length: 22,
@@ -60,7 +56,6 @@ const LAYERS = [
     tintRatio: 0,
     opacity: 0.5,
     closedScale: 0.74,
-    closedAngle: -14,
   },
 ];
 
@@ -77,7 +72,6 @@ export const BreathFlower = memo(
             key={layer.length}
             fullness={fullness}
             closedScale={layer.closedScale}
-            closedAngle={layer.closedAngle}
             reducesMotion={reducesMotion}
           >
             <PetalRing

@@ -2,10 +2,10 @@ import IconClock from '@tabler/icons-react-native/IconClock';
 import IconHourglass from '@tabler/icons-react-native/IconHourglass';
 import IconPlayerPlay from '@tabler/icons-react-native/IconPlayerPlay';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Cautions } from '../../components/Cautions';
 import { Chip } from '../../components/Chip';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { PlayerScreen } from '../../components/player/PlayerScreen';
@@ -24,11 +24,14 @@ import {
   acknowledgeCautions,
   beginBreathSession,
 } from '../../store/thunks/breath';
+import { onDarkColors } from '../../theme/colors';
 import type { Technique } from '../../types/content';
 import type { Session } from '../../types/records';
 import { CautionsCheckbox } from './CautionsCheckbox';
 import { CueSwitches } from './CueSwitches';
 import { formatDuration } from './formatDuration';
+import { RoundCurve } from './RoundCurve';
+import { TechniqueCautions } from './TechniqueCautions';
 import type { BreathSettingsForm } from './useBreathSettings';
 
 interface Props {
@@ -93,6 +96,7 @@ export function BreathSetup({
 
   return (
     <PlayerScreen title={technique.title} footer={footer}>
+      <RoundCurve plan={buildBreathPlan(technique, 1, includesHolds)} />
       <Section
         title="Rounds"
         accessory={
@@ -113,14 +117,14 @@ export function BreathSetup({
           onSelect={changeRoundCount}
         />
       </Section>
-      <Cautions cautions={technique.cautions} />
+      <TechniqueCautions technique={technique} />
       {needsAcknowledgement && (
         <CautionsCheckbox
           isChecked={hasCheckedCautions}
           onChange={setHasCheckedCautions}
         />
       )}
-      <Card>
+      <Card style={styles.options}>
         {hasHolds(technique) && (
           <SwitchRow
             icon={IconHourglass}
@@ -135,3 +139,12 @@ export function BreathSetup({
     </PlayerScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  options: {
+    borderWidth: 0,
+    gap: 6,
+    paddingVertical: 10,
+    backgroundColor: onDarkColors.chip,
+  },
+});

@@ -9,30 +9,30 @@ import Svg from 'react-native-svg';
 
 interface Props {
   fullness: SharedValue<number>;
-  /** The scale and the rotation in degrees when `fullness` is 0. */
+  /** The scale when `fullness` is 0. */
   closedScale: number;
-  closedAngle: number;
   reducesMotion: boolean;
   /** Drawn around the origin, within a radius of 50. */
   children: ReactNode;
 }
 
+const CLOSED_ANGLE_DEG = -22.5;
+
 /** Transforms the view around a static Svg, so that no frame redraws the paths. */
 export function PetalLayer({
   fullness,
   closedScale,
-  closedAngle,
   reducesMotion,
   children,
 }: Props): ReactElement {
   const animatedStyle = useAnimatedStyle(() => {
     const openFraction = reducesMotion ? 1 : fullness.get();
-    const closedOpacity = reducesMotion ? 0.3 : 0.85;
+    const closedOpacity = reducesMotion ? 0.3 : 1;
     return {
       opacity: interpolate(fullness.get(), [0, 1], [closedOpacity, 1]),
       transform: [
         { scale: interpolate(openFraction, [0, 1], [closedScale, 1]) },
-        { rotate: `${closedAngle * (1 - openFraction)}deg` },
+        { rotate: `${CLOSED_ANGLE_DEG * (1 - openFraction)}deg` },
       ],
     };
   });

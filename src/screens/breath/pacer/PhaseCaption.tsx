@@ -52,7 +52,7 @@ export function PhaseCaption({ plan, phase, isPaused }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   caption: { alignItems: 'center', gap: 2 },
-  labelRow: { flexDirection: 'row', alignItems: 'center' },
+  labelRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   label: { minWidth: 160, flexShrink: 1 },
   round: { paddingTop: 8 },
 });

@@ -1,4 +1,4 @@
-import IconFlipVertical from '@tabler/icons-react-native/IconFlipVertical';
+import IconFlipHorizontal from '@tabler/icons-react-native/IconFlipHorizontal';
 import { useEffect, type ReactElement } from 'react';
 import {
   AccessibilityInfo,
@@ -79,7 +79,7 @@ export function TeachingStep({ technique, stepIndex }: Props): ReactElement {
         {MIRRORED_ILLUSTRATION_IDS.includes(details.illustrationId) && (
           <Chip
             label="Shown as in a mirror"
-            icon={IconFlipVertical}
+            icon={IconFlipHorizontal}
             tone="onDark"
           />
         )}

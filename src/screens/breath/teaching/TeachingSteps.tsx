@@ -39,7 +39,7 @@ export function TeachingSteps({
       <View style={styles.buttons}>
         <Button
           label="Back"
-          variant="secondary"
+          variant="text"
           onPress={stepIndex === 0 ? onBack : () => setStepIndex(stepIndex - 1)}
           style={styles.backButton}
         />

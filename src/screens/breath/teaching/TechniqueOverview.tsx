@@ -3,7 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Cautions } from '../../../components/Cautions';
 import { DoshaChip } from '../../../components/DoshaChip';
 import { PlayerScreen } from '../../../components/player/PlayerScreen';
 import { WrapRow } from '../../../components/WrapRow';
@@ -13,6 +12,7 @@ import { onDarkColors } from '../../../theme/colors';
 import type { Technique } from '../../../types/content';
 import { BreathBackground } from '../BreathBackground';
 import { BreathFlower } from '../BreathFlower';
+import { TechniqueCautions } from '../TechniqueCautions';
 
 interface Props {
   technique: Technique;
@@ -47,7 +47,7 @@ export function TechniqueOverview({
       <View style={styles.summary}>
         <BreathFlower
           techniqueId={technique.id}
-          size={height * (isTaught ? 0.28 : 0.17)}
+          size={height * (isTaught ? 0.24 : 0.17)}
           fullness={fullness}
         />
         <AppText variant="overline" color={onDarkColors.accent}>
@@ -66,7 +66,7 @@ export function TechniqueOverview({
         </WrapRow>
       </View>
       {/* A beginner tries the technique during the steps, so the cautions precede them. */}
-      {!isTaught && <Cautions cautions={technique.cautions} />}
+      {!isTaught && <TechniqueCautions technique={technique} />}
     </PlayerScreen>
   );
 }

@@ -1,0 +1,20 @@
+import { getItem } from '../../../src/catalog/queries';
+import { pressButton } from './interactions';
+
+export async function completeTeaching(page, techniqueId) {
+  await pressButton(page, 'Learn the steps');
+  const stepCount = getItem('technique', techniqueId).steps.length;
+  for (let stepNumber = 1; stepNumber < stepCount; stepNumber++) {
+    await pressButton(page, 'Next');
+  }
+  await pressButton(page, "I'm ready");
+}
+
+/** Moves the app's clock forward and stops it there. Timers and animations keep running. */
+export function advanceFrozenClock(page, durationMs) {
+  return page.evaluate(offsetMs => {
+    const { clock } = window.previewServices;
+    const nowMs = clock.getNowMs() + offsetMs;
+    clock.getNowMs = () => nowMs;
+  }, durationMs);
+}
