@@ -58,7 +58,7 @@ export function Slider({
     runOnJS: true,
     activeOffsetX: [-TOUCH_SLOP, TOUCH_SLOP],
     // A vertical swipe belongs to the scroll view around the slider.
-    failOffsetY: [-TOUCH_SLOP, TOUCH_SLOP],
+    failOffsetY: [-2 * TOUCH_SLOP, 2 * TOUCH_SLOP],
     onUpdate: ({ x }) => {
       setDragFraction(clampFraction(x / width));
       onDrag?.(clampFraction(x / width));

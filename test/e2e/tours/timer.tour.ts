@@ -36,10 +36,13 @@ test('The longest timer, and a failed save', async ({ page, checkScreen }) => {
   await openTimerSetup(page, { scenario: 'lifetime', now: '2027-04-10T21:00' });
   await pressControl(page, 'radio', '5 minutes');
   await pressControl(page, 'switch', /^Interval bell/);
-  await page.getByRole('slider', { name: 'Duration' }).hover();
+  const slider = page.getByRole('slider', { name: 'Duration' });
+  await slider.hover();
+  const { y, height } = await slider.boundingBox();
   await page.mouse.down();
-  await page.mouse.move(389, 300, { steps: 4 });
+  await page.mouse.move(389, y + height / 2, { steps: 4 });
   await page.mouse.up();
+  await checkScreen('timer-setup-longest');
   await pressButton(page, 'Start');
   await expectVisibleText(page, 'of 120 minutes');
   await skipClockForward(page, 1830);
