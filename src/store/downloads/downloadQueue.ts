@@ -1,4 +1,4 @@
-import { createTaskQueue, type EnqueueTask } from '../persistence/taskQueue';
+import { createTaskQueue, type EnqueueTask } from '../../services/taskQueue';
 import type { ThunkContext } from '../store';
 
 interface DownloadQueue {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { FIXED_KEYS, KEY_PREFIXES } from './keys';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../../services/taskQueue';
 
 export const SCHEMA_VERSION = 1;
 
