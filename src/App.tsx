@@ -1,4 +1,5 @@
 import {
+  useEffect,
   useState,
   type ComponentType,
   type ReactElement,
@@ -26,6 +27,9 @@ export function App({
   InsetsProvider = SafeAreaProvider,
 }: Props): ReactElement {
   const [store] = useState(() => createAppStore(services));
+  // Android can destroy the activity while the JavaScript runtime keeps running.
+  useEffect(() => () => store.dispatch(stopAllAudio()), [store]);
+
   return (
     <GestureHandlerRootView>
       <InsetsProvider>

@@ -44,6 +44,7 @@ export function SessionComplete({
 
   const footer = (
     <>
+      {onRetrySave && <ErrorNotice />}
       {onRetrySave ? (
         <Button label="Try again" variant="highlight" onPress={onRetrySave} />
       ) : (
@@ -87,7 +88,6 @@ export function SessionComplete({
           ))}
         </WrapRow>
       </View>
-      {onRetrySave && <ErrorNotice />}
     </PlayerScreen>
   );
 }

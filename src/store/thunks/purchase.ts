@@ -5,6 +5,7 @@ import {
   requestStarted,
 } from '../slices/purchaseSlice';
 import type { AppThunk } from '../store';
+import { stopLockedTrack } from './playback';
 import { updateProfile } from './profile';
 
 /** Resolves to whether the unlock was stored. */
@@ -35,7 +36,12 @@ export function sendStoreRequest(
       return false;
     }
     dispatch(requestStarted(request));
+    const profileId = getState().profile.id;
     const result = await billing[request]();
+    // "Delete all my data" replaced the profile while the store was answering.
+    if (request === 'restore' && getState().profile.id !== profileId) {
+      return false;
+    }
     if ('purchaseToken' in result) {
       return dispatch(completePurchase(result.purchaseToken));
     }
@@ -58,6 +64,7 @@ function applyOwnershipEvent(event: OwnershipEvent): AppThunk {
           updateProfile({ lifetimeUnlocked: false, purchaseToken: null }),
         ),
       ]);
+      dispatch(stopLockedTrack());
     }
   };
 }
