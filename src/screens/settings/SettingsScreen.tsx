@@ -79,7 +79,7 @@ export function SettingsScreen({
           new phone, export it here and import it there.
         </AppText>
       </Section>
-      <Section title="On this phone">
+      <Section title="App and data">
         <Card>
           <ListRow
             icon={IconDownload}

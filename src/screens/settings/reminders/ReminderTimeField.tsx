@@ -37,7 +37,7 @@ export function ReminderTimeField({ moment, savedTime }: Props): ReactElement {
     <>
       <View style={styles.field}>
         <WrapRow justify="space-between">
-          <AppText>Every day at</AppText>
+          <AppText>Daily at</AppText>
           <TimePicker
             label={`${RITUAL_MOMENTS[moment].title} time`}
             time={pickedTime}

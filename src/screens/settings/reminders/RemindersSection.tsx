@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ErrorNotice } from '../../../components/ErrorNotice';
@@ -7,6 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsPermissionDenied } from '../../../store/selectors/reminders';
 import { syncReminders } from '../../../store/thunks/reminders';
 import { TIMES_OF_DAY } from '../../../types/ayurveda';
+import { Divider } from '../Divider';
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderRow } from './ReminderRow';
 
@@ -18,8 +19,11 @@ export function RemindersSection(): ReactElement {
     <Section title="Reminders">
       {isPermissionDenied && <PermissionNotice />}
       <Card>
-        {TIMES_OF_DAY.map(moment => (
-          <ReminderRow key={moment} moment={moment} />
+        {TIMES_OF_DAY.map((moment, index) => (
+          <Fragment key={moment}>
+            {index > 0 && <Divider />}
+            <ReminderRow moment={moment} />
+          </Fragment>
         ))}
       </Card>
       {hasSyncFailed && (

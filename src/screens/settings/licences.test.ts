@@ -1,0 +1,81 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { dependencies } from '../../../package.json';
+import licences from './licences.json';
+
+const ROOT_DIRECTORY = join(__dirname, '../../..');
+
+/** These packages publish no licence file that names a holder, so their author is credited. */
+const AUTHOR_FILE_NAMES = {
+  '@react-native-async-storage/async-storage': 'package.json',
+  'react-native-worklets': 'README.md',
+};
+
+const works = licences.flatMap(licence =>
+  licence.works.map(work => ({ ...work, spdxId: licence.spdxId })),
+);
+const packages = works.filter(({ name }) => name !== 'Poppins');
+
+function readPackageFile(name, fileName) {
+  return readFileSync(
+    join(ROOT_DIRECTORY, 'node_modules', name, fileName),
+    'utf8',
+  );
+}
+
+/** Each distinct copyright line, without addresses, markup or emoji. */
+function readCopyrightNotices(name) {
+  const fileName = readdirSync(join(ROOT_DIRECTORY, 'node_modules', name)).find(
+    entryName => entryName.startsWith('LICEN'),
+  );
+  const matches = readPackageFile(name, fileName).matchAll(
+    /Copyright (?:\(c\)|&copy;) (.*)/g,
+  );
+  const notices = [...matches].map(([, notice]) =>
+    notice
+      .replace(/ <.*>| https:.*|[_[\]]| [\u{1F1E6}-\u{1F1FF}]+/gu, '')
+      .replace('&ndash;', '-'),
+  );
+  return [...new Set(notices)];
+}
+
+describe('licences.json', () => {
+  it('lists exactly the runtime dependencies', () => {
+    expect(packages.map(({ name }) => name).sort()).toEqual(
+      Object.keys(dependencies).sort(),
+    );
+  });
+
+  it.each(packages)(
+    'has the licence that $name declares',
+    ({ name, spdxId }) => {
+      expect(JSON.parse(readPackageFile(name, 'package.json')).license).toBe(
+        spdxId,
+      );
+    },
+  );
+
+  it.each(packages.filter(({ name }) => !(name in AUTHOR_FILE_NAMES)))(
+    'has every copyright notice of $name',
+    ({ name, notices }) => {
+      expect(notices).toEqual(readCopyrightNotices(name));
+    },
+  );
+
+  it.each(packages.filter(({ name }) => name in AUTHOR_FILE_NAMES))(
+    'credits the author of $name',
+    ({ name, notices }) => {
+      expect(readPackageFile(name, AUTHOR_FILE_NAMES[name])).toContain(
+        notices[0],
+      );
+    },
+  );
+
+  it('has the copyright notice of Poppins', () => {
+    const { notices } = works.find(({ name }) => name === 'Poppins');
+
+    expect(
+      readFileSync(join(ROOT_DIRECTORY, 'src/assets/fonts/OFL.txt'), 'utf8'),
+    ).toContain(`Copyright ${notices[0]}`);
+  });
+});
