@@ -30,5 +30,7 @@ export function deleteAllData(): AppThunk {
       throw error;
     }
     dispatch(allDataDeleted());
+    // A running export can write its file until `deleteAllRecords` starts.
+    await fileSharing.deleteTemporaryFiles();
   };
 }

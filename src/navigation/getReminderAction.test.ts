@@ -1,0 +1,69 @@
+import { createProfile } from '../../dev/scenarios/profile';
+import { launchStore } from '../../test/helpers/launchStore';
+import { createJournalEntry, saveJournalEntry } from '../store/thunks/journal';
+import { getReminderAction } from './getReminderAction';
+
+const TABS = { name: 'Tabs' };
+const NEW_REFLECTION = { type: 'reflection', localDate: '2026-12-21' };
+
+function launchAt(now = '2026-12-21T21:00') {
+  return launchStore({ records: { profile: createProfile() }, now });
+}
+
+describe('getReminderAction', () => {
+  it('ignores a tap before Welcome is completed', async () => {
+    const { store } = await launchStore();
+
+    expect(
+      getReminderAction('night', store.getState(), [{ name: 'Welcome' }]),
+    ).toBeNull();
+  });
+
+  it.each([
+    'BreathPlayer',
+    'CheckinQuestions',
+    'JournalEditor',
+    'Quiz',
+    'QuizResult',
+    'Timer',
+  ])('opens the intention without closing %s', async name => {
+    const { store } = await launchAt();
+
+    expect(
+      getReminderAction('morning', store.getState(), [TABS, { name }]),
+    ).toEqual({
+      type: 'PUSH',
+      payload: {
+        name: 'JournalEditor',
+        params: { type: 'intention', localDate: '2026-12-21' },
+      },
+    });
+  });
+
+  it("opens the previous date's reflection before 04:00", async () => {
+    const { store } = await launchAt('2026-12-22T00:30');
+
+    const action = getReminderAction('night', store.getState(), [TABS]);
+
+    expect(action.payload.params).toEqual(NEW_REFLECTION);
+  });
+
+  it('opens a saved reflection for editing', async () => {
+    const { store, services } = await launchAt();
+    const fields = { ...NEW_REFLECTION, body: 'A long walk', sessionId: null };
+    await store.dispatch(
+      saveJournalEntry(createJournalEntry(services.clock, fields)),
+    );
+
+    const action = getReminderAction('night', store.getState(), [TABS]);
+
+    expect(action.payload.params.entry.body).toBe('A long walk');
+  });
+
+  it('opens nothing when the moment is already on top', async () => {
+    const { store } = await launchAt();
+    const routes = [TABS, { name: 'JournalEditor', params: NEW_REFLECTION }];
+
+    expect(getReminderAction('night', store.getState(), routes)).toBeNull();
+  });
+});
