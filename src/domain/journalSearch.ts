@@ -29,6 +29,11 @@ function getSearchText(entry: JournalEntry): string {
   return searchText;
 }
 
+/** Called per loaded batch, so that the first search does not normalise the whole journal. */
+export function cacheSearchTexts(entries: readonly JournalEntry[]): void {
+  entries.forEach(getSearchText);
+}
+
 export function isFilterActive({ type, month, terms }: EntryFilter): boolean {
   return type !== null || month !== null || terms.length > 0;
 }

@@ -43,7 +43,16 @@ describe('parseJournalFile', () => {
     ['a truncated file', FILE_TEXT.slice(0, -10), 'notJson'],
     ['null', 'null', 'notJournal'],
     ["another app's export", '{"version":1,"entries":[]}', 'notJournal'],
-    ['entries that are not an array', createJournalFileText({}), 'notJournal'],
+    [
+      'entries that are not an array',
+      createJournalFileText({}),
+      'missingEntries',
+    ],
+    [
+      'a version that is not a number',
+      createJournalFileText([], { version: '1' }),
+      'invalidVersion',
+    ],
     [
       'a newer version of any shape',
       createJournalFileText(undefined, { version: 2 }),

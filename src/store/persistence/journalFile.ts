@@ -13,7 +13,14 @@ const MAX_BYTES_PER_UTF16_UNIT = 3;
 /** `entryNumber` counts from 1. `field` is null when the entry is not an object. */
 export type JournalFileError =
   | {
-      cause: 'tooLarge' | 'notUtf8' | 'notJson' | 'notJournal' | 'newerVersion';
+      cause:
+        | 'tooLarge'
+        | 'notUtf8'
+        | 'notJson'
+        | 'notJournal'
+        | 'newerVersion'
+        | 'invalidVersion'
+        | 'missingEntries';
     }
   | { cause: 'invalidEntry'; entryNumber: number; field: string | null }
   | { cause: 'duplicateId'; entryNumber: number; firstEntryNumber: number };
@@ -23,12 +30,7 @@ export type ParsedJournalFile =
 
 const jsonSchema = v.pipe(v.string(), v.parseJson());
 
-const fileSchema = v.object({
-  format: v.literal(FORMAT_NAME),
-  version: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  // Checked after the version, because a newer one may store entries differently.
-  entries: v.optional(v.unknown()),
-});
+const formatSchema = v.looseObject({ format: v.literal(FORMAT_NAME) });
 
 const utcTimestampSchema = v.pipe(
   v.string(),
@@ -73,18 +75,22 @@ export function parseJournalFile(text: string): ParsedJournalFile {
   if (!json.success) {
     return { error: { cause: 'notJson' } };
   }
-  const file = v.safeParse(fileSchema, json.output);
-  if (file.success && file.output.version > FORMAT_VERSION) {
-    return { error: { cause: 'newerVersion' } };
-  }
-  if (!file.success || !Array.isArray(file.output.entries)) {
+  if (!v.is(formatSchema, json.output)) {
     return { error: { cause: 'notJournal' } };
+  }
+  const { version, entries } = json.output;
+  if (version !== FORMAT_VERSION) {
+    const isNewer = typeof version === 'number' && version > FORMAT_VERSION;
+    return { error: { cause: isNewer ? 'newerVersion' : 'invalidVersion' } };
+  }
+  if (!Array.isArray(entries)) {
+    return { error: { cause: 'missingEntries' } };
   }
   // The decoder substitutes U+FFFD for bytes that are not UTF-8.
   if (text.includes('\ufffd')) {
     return { error: { cause: 'notUtf8' } };
   }
-  return parseEntries(file.output.entries);
+  return parseEntries(entries);
 }
 
 /** Escapes U+FFFD, so that one in an entry is not taken for a decoding error. */

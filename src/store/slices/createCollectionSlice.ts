@@ -28,7 +28,7 @@ export interface CollectionSlice<Name extends string, Item> {
 type Comparator<Item> = (left: Item, right: Item) => number;
 
 /** Binary search for the index at which `record` is, or belongs. */
-function findSortedIndex<Item extends { id: string }>(
+function findSortedIndex<Item>(
   records: readonly Item[],
   record: Item,
   compareRecords: Comparator<Item>,
@@ -37,17 +37,31 @@ function findSortedIndex<Item extends { id: string }>(
   let endIndex = records.length;
   while (startIndex < endIndex) {
     const middleIndex = Math.floor((startIndex + endIndex) / 2);
-    const middleRecord = records[middleIndex] as Item;
-    const order =
-      compareRecords(middleRecord, record) ||
-      compareDescending(middleRecord.id, record.id);
-    if (order < 0) {
+    if (compareRecords(records[middleIndex] as Item, record) < 0) {
       startIndex = middleIndex + 1;
     } else {
       endIndex = middleIndex;
     }
   }
   return startIndex;
+}
+
+/** Copies unchanged ranges whole, so no JavaScript runs per existing record. */
+function upsertSorted<Item extends { id: string }>(
+  records: readonly Item[],
+  upsertedRecords: readonly Item[],
+  compareRecords: Comparator<Item>,
+): Item[] {
+  const ranges: Item[][] = [];
+  let startIndex = 0;
+  for (const record of [...upsertedRecords].sort(compareRecords)) {
+    const index = findSortedIndex(records, record, compareRecords);
+    ranges.push(records.slice(startIndex, index), [record]);
+    startIndex = records[index]?.id === record.id ? index + 1 : index;
+  }
+  const remainingRecords =
+    startIndex === 0 ? records : records.slice(startIndex);
+  return ([] as Item[]).concat(...ranges, remainingRecords);
 }
 
 /**
@@ -74,6 +88,12 @@ export function createCollectionSlice<
     invalidCount: 0,
   };
 
+  function compareRecords(left: Item, right: Item): number {
+    return (
+      compareNewestFirst(left, right) || compareDescending(left.id, right.id)
+    );
+  }
+
   return {
     reducerPath: name,
     actions: { statusChanged, loadCompleted, recordsUpserted, recordRemoved },
@@ -86,12 +106,11 @@ export function createCollectionSlice<
       }
       // An idle collection reads these records from storage when it loads.
       if (recordsUpserted.match(action) && state.status !== 'idle') {
-        const records = state.records.slice();
-        for (const record of action.payload) {
-          const index = findSortedIndex(records, record, compareNewestFirst);
-          const replacedCount = records[index]?.id === record.id ? 1 : 0;
-          records.splice(index, replacedCount, record);
-        }
+        const records = upsertSorted(
+          state.records,
+          action.payload,
+          compareRecords,
+        );
         return { ...state, records };
       }
       if (recordRemoved.match(action)) {

@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import * as v from 'valibot';
 import { isRitualType } from '../../domain/journal';
 import { omitDraft, type EntryTarget } from '../../domain/journalDraft';
+import { cacheSearchTexts } from '../../domain/journalSearch';
 import type { Clock } from '../../services/Clock';
 import type { LocalDate } from '../../types/ayurveda';
 import type { JournalEntry } from '../../types/records';
@@ -21,7 +22,12 @@ import type { AppThunk } from '../store';
 import { loadCollection } from './loadCollection';
 
 export function loadJournal(): AppThunk {
-  return loadCollection(journalSlice, KEY_PREFIXES.journal, journalEntrySchema);
+  return loadCollection(
+    journalSlice,
+    KEY_PREFIXES.journal,
+    journalEntrySchema,
+    cacheSearchTexts,
+  );
 }
 
 export function createJournalEntry(

@@ -10,6 +10,7 @@ export function loadCollection<Item>(
   { reducerPath, actions }: CollectionSlice<CollectionName, Item>,
   keyPrefix: string,
   schema: RecordSchema<Item>,
+  onBatch?: (records: Item[]) => void,
 ): AppThunk {
   return async (dispatch, getState, { database }) => {
     const { status } = getState()[reducerPath];
@@ -22,7 +23,10 @@ export function loadCollection<Item>(
         database,
         keyPrefix,
         schema,
-        records => dispatch(actions.recordsUpserted(records)),
+        records => {
+          onBatch?.(records);
+          dispatch(actions.recordsUpserted(records));
+        },
       );
       dispatch(actions.loadCompleted(result));
     } catch {

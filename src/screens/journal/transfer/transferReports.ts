@@ -54,11 +54,15 @@ function describeFileError(error: JournalFileError): string {
     case 'notUtf8':
       return 'Some of its letters would be lost, because it was not saved as UTF-8. Try the original export.';
     case 'notJson':
-      return "It isn't readable JSON. It may be another kind of file, cut short, or not saved as UTF-8.";
+      return "It isn't readable JSON. It may be another kind of file, cut short, mistyped in an editor, or not saved as UTF-8.";
     case 'notJournal':
       return "It isn't a Sandhya journal. Look for a file whose name starts with sandhya-journal.";
     case 'newerVersion':
       return 'It comes from a newer version of Sandhya. Update the app, then try again.';
+    case 'invalidVersion':
+      return 'Its "version" is missing or has been changed. Try the original export.';
+    case 'missingEntries':
+      return 'Its list of "entries" is missing. Try the original export.';
     case 'duplicateId':
       return `Entries ${formatInteger(error.firstEntryNumber)} and ${formatInteger(error.entryNumber)} in the file have the same "id".`;
     case 'invalidEntry':
