@@ -1,6 +1,7 @@
 import IconTrash from '@tabler/icons-react-native/IconTrash';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { StackScreen } from '../../components/screen/StackScreen';
@@ -40,6 +41,7 @@ export function JournalEditorScreen({
   });
   const isReadOnly = saving.isPending || isFinished;
   const body = isReadOnly ? (submittedBody ?? form.body) : form.body;
+  const bodyError = findBodyError(type, body);
 
   useEffect(() => {
     if (isFinished) {
@@ -71,10 +73,15 @@ export function JournalEditorScreen({
         hasSaveFailed={saving.hasFailed}
         hasDraftFailed={form.hasDraftFailed}
       />
+      {savedEntry && bodyError === 'empty' && (
+        <AppText variant="caption">
+          An entry needs some words. To remove it, use the bin above.
+        </AppText>
+      )}
       <CharacterCount type={type} body={body} />
       <Button
         label="Save"
-        isDisabled={findBodyError(type, body) !== null}
+        isDisabled={bodyError !== null}
         isPending={isReadOnly}
         onPress={saving.runAction}
       />

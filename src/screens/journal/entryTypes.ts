@@ -34,7 +34,7 @@ export const ENTRY_TYPES: Record<JournalEntryType, EntryTypeDisplay> = {
   intention: {
     name: 'Intention',
     filterName: 'Intentions',
-    description: 'One line to carry through the day',
+    description: 'One line for the day',
     placeholder: 'Today I will...',
     icon: RITUAL_MOMENTS.morning.icon,
     tone: RITUAL_MOMENTS.morning.tone,

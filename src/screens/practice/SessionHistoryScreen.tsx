@@ -1,11 +1,11 @@
 import { useCallback, useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ErrorNotice } from '../../components/ErrorNotice';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
 import { Notice } from '../../components/Notice';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { StatusMessage } from '../../components/StatusMessage';
+import { LoadFailure } from '../../components/timeline/LoadFailure';
 import { Timeline } from '../../components/timeline/Timeline';
 import { formatCount } from '../../domain/format';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -35,13 +35,10 @@ export function SessionHistoryScreen({
   const header = (
     <View style={styles.header}>
       {(status === 'failed' || journalStatus === 'failed') && (
-        <>
-          <ErrorNotice
-            title="Your sessions didn't finish opening"
-            message="Nothing has been changed or lost."
-          />
-          <Button label="Try again" variant="secondary" onPress={loadHistory} />
-        </>
+        <LoadFailure
+          title="Your sessions didn't fully open"
+          onRetry={loadHistory}
+        />
       )}
       {invalidCount > 0 && (
         <Notice
@@ -55,7 +52,7 @@ export function SessionHistoryScreen({
     <StatusMessage
       subject="sessions"
       title="No sessions yet"
-      message="Each breath practice, timer and guided meditation is listed here, with any note you add."
+      message="Your breath practices and meditations will be listed here, with your notes."
     >
       <Button label="Choose a practice" onPress={navigation.goBack} />
     </StatusMessage>

@@ -30,11 +30,8 @@ export const SessionRow = memo(
     const { id, kind, contentId, localDate, durationSec, rounds } = session;
     const item = contentId === null ? undefined : findItem(contentId);
     const fallbackTitle = contentId === null ? 'Silence' : 'Practice';
-    const facts = [
-      KIND_NAMES[kind],
-      formatMinutes(durationSec),
-      ...(rounds === null ? [] : [formatCount(rounds, 'round')]),
-    ];
+    const summary =
+      rounds === null ? KIND_NAMES[kind] : formatCount(rounds, 'round');
 
     function openNote(): void {
       navigation.navigate(
@@ -57,7 +54,7 @@ export const SessionRow = memo(
             <AppText variant="cardTitle">
               {item?.title ?? fallbackTitle}
             </AppText>
-            <AppText variant="detail">{facts.join(' · ')}</AppText>
+            <AppText variant="detail">{`${summary} · ${formatMinutes(durationSec)}`}</AppText>
             <WrapRow justify="space-between">
               <TimeLabel timestamp={session.startedAt} />
               {!note && canAddNote && (

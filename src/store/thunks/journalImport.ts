@@ -126,10 +126,12 @@ function mergeIntoJournal(
 
 /** Rejects only before the first write, when the file or the stored journal cannot be read. */
 export function importJournal(): AppThunk<Promise<ImportResult>> {
-  return async (dispatch, _getState, { fileSharing }) => {
+  return async (dispatch, getState, { fileSharing }) => {
+    const profileId = getState().profile.id;
     const file = await fileSharing.pickTextFile(MAX_FILE_BYTES);
-    if (file.status === 'cancelled') {
-      return file;
+    // "Delete all my data" replaces the profile, and can finish during a slow copy from cloud storage.
+    if (file.status === 'cancelled' || getState().profile.id !== profileId) {
+      return { status: 'cancelled' };
     }
     if (file.status === 'tooLarge') {
       return { status: 'refused', error: { cause: 'tooLarge' } };

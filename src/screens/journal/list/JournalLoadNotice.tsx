@@ -1,8 +1,7 @@
 import IconAlertTriangle from '@tabler/icons-react-native/IconAlertTriangle';
 import type { ReactElement } from 'react';
-import { Button } from '../../../components/Button';
-import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Notice } from '../../../components/Notice';
+import { LoadFailure } from '../../../components/timeline/LoadFailure';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { loadJournal } from '../../../store/thunks/journal';
 import { formatEntryCount } from '../formatCounts';
@@ -13,17 +12,10 @@ export function JournalLoadNotice(): ReactElement | null {
   const { status, invalidCount } = useAppSelector(state => state.journal);
   if (status === 'failed') {
     return (
-      <>
-        <ErrorNotice
-          title="Your journal didn't finish opening"
-          message="Nothing has been changed or lost."
-        />
-        <Button
-          label="Try again"
-          variant="secondary"
-          onPress={() => dispatch(loadJournal())}
-        />
-      </>
+      <LoadFailure
+        title="Your journal didn't fully open"
+        onRetry={() => dispatch(loadJournal())}
+      />
     );
   }
   return invalidCount > 0 ? (

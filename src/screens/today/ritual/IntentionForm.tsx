@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Button } from '../../../components/Button';
 import { TextField } from '../../../components/TextField';
-import { showToast } from '../../../components/ToastHost';
 import { findBodyError } from '../../../domain/journal';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { LocalDate } from '../../../types/ayurveda';
@@ -23,7 +23,7 @@ export function IntentionForm({ localDate }: Props): ReactElement {
   const canSave = findBodyError('intention', body) === null;
   const saving = useAsyncAction(async () => {
     await saveEntry();
-    showToast('Intention saved');
+    AccessibilityInfo.announceForAccessibility('Intention saved');
   });
 
   return (
