@@ -1,8 +1,16 @@
-import type { Hemisphere, LocalDate } from '../types/ayurveda';
-import type { VikritiCheckin } from '../types/records';
+import type { DoshaScores, Hemisphere, LocalDate } from '../types/ayurveda';
+import type { Profile, VikritiCheckin } from '../types/records';
+import { getUsualLevels } from './checkinRecord';
 import { CHECKIN_INTERVAL_DAYS } from './checkinSchedule';
 import { addCalendarDays } from './localDate';
 import { getSeasonSpan, type SeasonSpan } from './season';
+
+/** The part of a timeline that was scored against the current constitution. */
+interface ConstitutionSpan {
+  levels: DoshaScores;
+  firstDate: LocalDate;
+  checkins: VikritiCheckin[];
+}
 
 export interface CheckinTimeline {
   weekCount: number;
@@ -12,6 +20,22 @@ export interface CheckinTimeline {
   checkins: VikritiCheckin[];
   /** The first and last can extend beyond the timeline. */
   seasonSpans: SeasonSpan[];
+  /** null when every check-in precedes a retake. */
+  constitution: ConstitutionSpan | null;
+}
+
+function getConstitutionSpan(
+  timelineCheckins: readonly VikritiCheckin[],
+  profile: Profile,
+): ConstitutionSpan | null {
+  const checkins = timelineCheckins.filter(
+    checkin => getUsualLevels(checkin, profile) !== null,
+  );
+  const [firstCheckin] = checkins;
+  const levels = firstCheckin && getUsualLevels(firstCheckin, profile);
+  return levels
+    ? { levels, firstDate: firstCheckin.localDate, checkins }
+    : null;
 }
 
 function listSeasonSpans(
@@ -37,7 +61,7 @@ function listSeasonSpans(
 export function getCheckinTimeline(
   checkins: readonly VikritiCheckin[],
   weekCount: number,
-  hemisphere: Hemisphere,
+  profile: Profile,
 ): CheckinTimeline | null {
   const [newestCheckin] = checkins;
   if (newestCheckin === undefined) {
@@ -55,6 +79,7 @@ export function getCheckinTimeline(
     firstDate,
     lastDate,
     checkins: includedCheckins,
-    seasonSpans: listSeasonSpans(firstDate, lastDate, hemisphere),
+    seasonSpans: listSeasonSpans(firstDate, lastDate, profile.hemisphere),
+    constitution: getConstitutionSpan(includedCheckins, profile),
   };
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { getDoshaName, getSeasonName } from '../../catalog/queries';
+import { getSeasonName } from '../../catalog/queries';
 import { LinkCard } from '../../components/LinkCard';
 import { isMisdated } from '../../domain/checkinSchedule';
 import { getSeason } from '../../domain/season';
@@ -11,7 +11,7 @@ import {
 } from '../../store/selectors/calendar';
 import type { VikritiCheckin } from '../../types/records';
 import { getDriftAppearance } from './checkinIcons';
-import { formatCheckinDate } from './checkinTexts';
+import { formatCheckinDate, getShortVerdict } from './checkinTexts';
 
 interface Props {
   checkin: VikritiCheckin;
@@ -29,7 +29,7 @@ export const CheckinCard = memo(({ checkin }: Props): ReactElement => {
   return (
     <LinkCard
       {...getDriftAppearance(drift)}
-      title={drift ? `${getDoshaName(drift)} high` : 'Balanced'}
+      title={getShortVerdict(checkin)}
       detail={`${formatCheckinDate(localDate, today)} · ${note}`}
       onPress={() => navigation.navigate('CheckinResult', { checkinId: id })}
     />

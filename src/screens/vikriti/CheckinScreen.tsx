@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { useAppSelector } from '../../store/hooks';
-import { selectCheckinAvailability } from '../../store/selectors/checkins';
 import { ReadyView } from './entry/ReadyView';
 import { UnavailableView } from './entry/UnavailableView';
 import { WaitingView } from './entry/WaitingView';
+import { useCheckinAvailability } from './useCheckinAvailability';
 
 export function CheckinScreen(): ReactElement {
-  const availability = useAppSelector(selectCheckinAvailability);
+  const availability = useCheckinAvailability();
   switch (availability.status) {
     case 'locked':
     case 'noDosha':

@@ -9,16 +9,14 @@ import { formatLocalDate } from '../../domain/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentNavigation } from '../../hooks/useContentNavigation';
 import { useAppSelector } from '../../store/hooks';
-import {
-  selectCheckinAvailability,
-  selectHasCheckins,
-} from '../../store/selectors/checkins';
+import { selectHasCheckins } from '../../store/selectors/checkins';
+import { useCheckinAvailability } from './useCheckinAvailability';
 import { WeekCard } from './WeekCard';
 
 export function CheckinTodayCard(): ReactElement | null {
   const navigation = useAppNavigation();
   const { openCheckin } = useContentNavigation();
-  const availability = useAppSelector(selectCheckinAvailability);
+  const availability = useCheckinAvailability();
   const hasCheckins = useAppSelector(selectHasCheckins);
 
   if (availability.status === 'waiting') {
@@ -40,7 +38,7 @@ export function CheckinTodayCard(): ReactElement | null {
       <LinkCard
         icon={IconScale}
         title="How has your week been?"
-        detail="A one-minute check-in, whenever suits"
+        detail="A check-in takes about a minute"
         onPress={openCheckin}
       />
     );

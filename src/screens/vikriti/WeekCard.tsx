@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { getDoshaName } from '../../catalog/queries';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { formatMinutes } from '../../domain/format';
 import { getFocusDosha, listDomains } from '../../domain/vikriti';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentNavigation } from '../../hooks/useContentNavigation';
+import { radii } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 import type { VikritiCheckin } from '../../types/records';
 import { getLinkedItem, listSuggestions } from './checkinCatalog';
@@ -28,20 +30,23 @@ function getVerdictDetail({ answers, drift }: VikritiCheckin): string {
 
 /** This week's verdict above its three suggestions. */
 export function WeekCard({ checkin, isRaised }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { tones } = useTheme();
   const navigation = useAppNavigation();
   const { openContent } = useContentNavigation();
+  const { icon, tone } = getDriftAppearance(checkin.drift);
   return (
     <Card isRaised={isRaised}>
-      <ListRow
-        {...getDriftAppearance(checkin.drift)}
-        title={getVerdict(checkin.drift, 'present')}
-        detail={getVerdictDetail(checkin)}
-        onPress={() =>
-          navigation.navigate('CheckinResult', { checkinId: checkin.id })
-        }
-      />
-      <View style={[styles.divider, { backgroundColor: colors.border }]} />
+      <View style={[styles.verdict, { backgroundColor: tones[tone].tint }]}>
+        <ListRow
+          icon={icon}
+          tone={tone}
+          title={getVerdict(checkin.drift, 'present')}
+          detail={getVerdictDetail(checkin)}
+          onPress={() =>
+            navigation.navigate('CheckinResult', { checkinId: checkin.id })
+          }
+        />
+      </View>
       {listSuggestions(checkin.suggestionIds).map(suggestion => {
         const item = getLinkedItem(suggestion);
         return (
@@ -49,7 +54,11 @@ export function WeekCard({ checkin, isRaised }: Props): ReactElement {
             key={suggestion.id}
             icon={SUGGESTION_ICONS[suggestion.kind]}
             title={suggestion.title}
-            detail={item?.title ?? suggestion.body}
+            detail={
+              item
+                ? `${item.title} · ${formatMinutes(item.durationSec)}`
+                : suggestion.body
+            }
             onPress={item ? () => openContent(item) : undefined}
           />
         );
@@ -58,4 +67,12 @@ export function WeekCard({ checkin, isRaised }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ divider: { height: 1 } });
+const styles = StyleSheet.create({
+  verdict: {
+    margin: -8,
+    marginBottom: 0,
+    paddingHorizontal: 8,
+    paddingVertical: 10,
+    borderRadius: radii.iconTile,
+  },
+});

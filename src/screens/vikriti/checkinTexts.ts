@@ -48,6 +48,16 @@ export function getVerdict(
   return `${getDoshaName(drift)} ${tense === 'present' ? 'is' : 'was'} high`;
 }
 
+/** The verdict for a list row. "Balanced" stands alone only without symptoms. */
+export function getShortVerdict({ answers, drift }: VikritiCheckin): string {
+  const dosha = getFocusDosha(answers, drift);
+  if (dosha === null) {
+    return 'Balanced';
+  }
+  const name = getDoshaName(dosha);
+  return drift === null ? `Balanced, some ${name}` : `${name} high`;
+}
+
 /** `usualLevels` is null after a retake. */
 export function getResultSummary(
   { answers, drift, levels }: VikritiCheckin,
@@ -55,11 +65,11 @@ export function getResultSummary(
 ): string {
   const dosha = getFocusDosha(answers, drift);
   if (dosha === null) {
-    return 'All eight answers were as usual for you.';
+    return 'Everything was as usual for you.';
   }
   const domains = formatDomains(listDomains(answers, dosha));
   if (drift === null) {
-    return `Close to your usual proportions, though ${getDoshaName(dosha)} showed in your ${domains}.`;
+    return `In proportion overall, though ${getDoshaName(dosha)} showed in your ${domains}.`;
   }
   if (usualLevels === null) {
     return `It showed in your ${domains}.`;
@@ -84,7 +94,7 @@ export function getBlindSpotText(
   const name = getDoshaName(dosha);
   const isDominant = usualLevels && usualLevels[dosha] >= DOMINANT_PERCENT;
   const reason = isDominant
-    ? `${name} is already so much of your nature that more of it hardly moves the levels.`
+    ? `${name} is already so much of your nature that more of it moves the levels very little.`
     : 'Balanced describes your proportions, and you can feel out of sorts within them.';
   return `${reason} The suggestions below are for the ${name} you noticed.`;
 }

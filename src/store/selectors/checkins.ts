@@ -8,16 +8,32 @@ import type { RootState } from '../store';
 import { selectHemisphere, selectLocalDate } from './calendar';
 import { selectLifetimeUnlocked, selectPrimaryDosha } from './profile';
 
-type CheckinAvailability =
+export type CheckinAvailability =
   | { status: 'locked' | 'noDosha' | 'ready' }
   | { status: 'waiting'; currentCheckin: VikritiCheckin };
 
-export function selectLatestCheckin(state: RootState): VikritiCheckin | null {
-  return state.latestCheckin;
-}
-
 export function selectHasCheckins(state: RootState): boolean {
   return state.profile.latestCheckinKey !== null;
+}
+
+/** The loaded history, newest first, without records that a wrong clock dated in the future. */
+export const selectPastCheckins = createSelector(
+  [(state: RootState) => state.checkins.records, selectLocalDate],
+  (checkins, today) =>
+    checkins.filter(({ localDate }) => !isMisdated(localDate, today)),
+);
+
+/** True when the record saved last is invalid or misdated. The limit then depends on the history. */
+export function selectIsLatestCheckinUnusable(state: RootState): boolean {
+  return state.latestCheckin === null
+    ? selectHasCheckins(state)
+    : isMisdated(state.latestCheckin.localDate, selectLocalDate(state));
+}
+
+export function selectLatestCheckin(state: RootState): VikritiCheckin | null {
+  return selectIsLatestCheckinUnusable(state)
+    ? (selectPastCheckins(state)[0] ?? null)
+    : state.latestCheckin;
 }
 
 export const selectCheckinAvailability = createSelector(
@@ -48,7 +64,7 @@ export function selectCurrentDrift(state: RootState): Dosha | null {
     : null;
 }
 
-/** The latest check-in is available before the history loads. */
+/** The check-in saved last is available before the history loads. */
 export function selectCheckinById(
   { latestCheckin, checkins }: RootState,
   checkinId: string,
@@ -57,13 +73,6 @@ export function selectCheckinById(
     ? latestCheckin
     : checkins.records.find(({ id }) => id === checkinId);
 }
-
-/** The loaded history, newest first, without records that a wrong clock dated in the future. */
-export const selectPastCheckins = createSelector(
-  [(state: RootState) => state.checkins.records, selectLocalDate],
-  (checkins, today) =>
-    checkins.filter(({ localDate }) => !isMisdated(localDate, today)),
-);
 
 /** null until the whole history has loaded, because a part of it can show a different pattern. */
 export const selectCheckinPattern = createSelector(

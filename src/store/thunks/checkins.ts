@@ -1,16 +1,20 @@
 import { v4 as createUuid } from 'uuid';
 import { catalog } from '../../catalog';
-import { canAccess, CHECKIN_FEATURE } from '../../domain/access';
 import { createCheckin } from '../../domain/checkinRecord';
-import { isCheckinCurrent } from '../../domain/checkinSchedule';
 import type { CheckinAnswer } from '../../types/checkin';
 import type { VikritiCheckin } from '../../types/records';
 import { FIXED_KEYS, getCheckinKey, KEY_PREFIXES } from '../persistence/keys';
 import { checkinSchema } from '../persistence/schemas/checkin';
+import {
+  selectCheckinAvailability,
+  selectIsLatestCheckinUnusable,
+  selectLatestCheckin,
+} from '../selectors/checkins';
 import { checkinsSlice } from '../slices/checkinsSlice';
 import { checkinSaved } from '../slices/latestCheckinSlice';
 import { profileSaved } from '../slices/profileSlice';
 import type { AppThunk } from '../store';
+import { refreshCalendar } from './lifecycle';
 import { loadCollection } from './loadCollection';
 
 export function loadCheckins(): AppThunk {
@@ -21,30 +25,28 @@ export function loadCheckins(): AppThunk {
 export function saveCheckin(
   answers: readonly CheckinAnswer[],
 ): AppThunk<Promise<VikritiCheckin>> {
-  return (dispatch, getState, { clock, database }) =>
-    database.runExclusive(async ({ writeRecords }) => {
-      const { profile, latestCheckin } = getState();
-      const nowMs = clock.getNowMs();
-      const { localDate } = clock.toLocalTime(nowMs);
-      if (!canAccess(CHECKIN_FEATURE, profile.lifetimeUnlocked)) {
-        throw new Error('saveCheckin requires profile.lifetimeUnlocked');
-      }
-      if (
-        latestCheckin &&
-        isCheckinCurrent(latestCheckin.localDate, localDate)
-      ) {
+  return async (dispatch, getState, { clock, database }) => {
+    await dispatch(refreshCalendar());
+    if (selectIsLatestCheckinUnusable(getState())) {
+      await dispatch(loadCheckins());
+    }
+    return database.runExclusive(async ({ writeRecords }) => {
+      const { status } = selectCheckinAvailability(getState());
+      if (status !== 'ready') {
         throw new Error(
-          `The check-in of ${latestCheckin.localDate} blocks another on ${localDate}`,
+          `Check-in status must be 'ready', received '${status}'`,
         );
       }
 
+      const { profile } = getState();
+      const nowMs = clock.getNowMs();
       const checkin = createCheckin({
         id: createUuid(),
         takenAt: new Date(nowMs).toISOString(),
-        localDate,
+        localDate: clock.toLocalTime(nowMs).localDate,
         answers: [...answers],
         profile,
-        previousCheckin: latestCheckin,
+        previousCheckin: selectLatestCheckin(getState()),
         suggestions: catalog.checkinSuggestions,
       });
       const latestCheckinKey = getCheckinKey(checkin);
@@ -59,4 +61,5 @@ export function saveCheckin(
       dispatch(checkinsSlice.actions.recordsUpserted([checkin]));
       return checkin;
     });
+  };
 }

@@ -5,9 +5,9 @@ import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 
 const OUTCOMES = [
-  'See which dosha has drifted, and where it shows.',
-  'Take away a dish, a breath and a habit for the week.',
-  'Over a year, find your own seasonal pattern.',
+  'See which dosha has drifted',
+  'Get a dish, a breath and a habit to try',
+  'Find your own seasonal pattern',
 ];
 
 export function AboutSection(): ReactElement {

@@ -19,7 +19,7 @@ export function ReadyView(): ReactElement {
       title="Weekly check-in"
       overline="About a minute"
       headline="How was your week?"
-      summary="Eight questions on the past seven days."
+      summary="Eight short questions about the past seven days."
       icon={IconScale}
       tone="primary"
       footer={

@@ -26,5 +26,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 4,
     columnGap: 0,
   },
-  topic: { flexGrow: 1, minWidth: '24%', alignItems: 'center', gap: 6 },
+  topic: { flexGrow: 1, minWidth: '24.9%', alignItems: 'center', gap: 6 },
 });

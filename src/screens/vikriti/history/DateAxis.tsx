@@ -7,11 +7,13 @@ import { AXIS_WIDTH } from './chartGeometry';
 
 interface Props {
   timeline: CheckinTimeline;
-  /** A date-fns format string. */
-  pattern: string;
 }
 
-export function DateAxis({ timeline, pattern }: Props): ReactElement {
+const MAX_DAY_LABEL_WEEK_COUNT = 8;
+
+export function DateAxis({ timeline }: Props): ReactElement {
+  const pattern =
+    timeline.weekCount <= MAX_DAY_LABEL_WEEK_COUNT ? 'd MMM' : 'MMM yyyy';
   return (
     <View accessible style={styles.axis}>
       {[timeline.firstDate, timeline.lastDate].map(localDate => (

@@ -6,7 +6,6 @@ import { Notice } from '../../../components/Notice';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { getCheckinTimeline } from '../../../domain/checkinTimeline';
 import { useAppSelector } from '../../../store/hooks';
-import { selectHemisphere } from '../../../store/selectors/calendar';
 import {
   selectCheckinPattern,
   selectPastCheckins,
@@ -27,9 +26,9 @@ const PERIOD_OPTIONS = [
 export function HistoryOverview(): ReactElement {
   const [weekCount, setWeekCount] = useState(DEFAULT_WEEK_COUNT);
   const checkins = useAppSelector(selectPastCheckins);
-  const hemisphere = useAppSelector(selectHemisphere);
+  const profile = useAppSelector(state => state.profile);
   const pattern = useAppSelector(selectCheckinPattern);
-  const timeline = getCheckinTimeline(checkins, weekCount, hemisphere);
+  const timeline = getCheckinTimeline(checkins, weekCount, profile);
   return (
     <View style={styles.overview}>
       <NextCheckinCard />

@@ -16,22 +16,28 @@ interface Props {
   timeline: CheckinTimeline;
 }
 
-/** Over a longer period three lines in one plot obscure each other, so each gets its own. */
-const MAX_COMBINED_WEEK_COUNT = 8;
+/** With more points, three lines in one plot obscure each other, so each gets its own. */
+const MAX_COMBINED_POINT_COUNT = 8;
 const CARD_BORDER_WIDTH = 1;
 
 export function LevelChart({ timeline }: Props): ReactElement {
   const { contentWidth } = useScreenLayout();
   const width = contentWidth - 2 * (spacing.card + CARD_BORDER_WIDTH);
-  const { checkins, weekCount } = timeline;
+  const { checkins, constitution } = timeline;
   const frame = { timeline, width };
+  const notes = [
+    checkins.length === 1 && 'The lines begin with your next check-in.',
+    constitution && 'Your usual levels are dotted.',
+    checkins.some(({ drift }) => drift !== null) &&
+      'A bold mark is a week when that dosha was high.',
+  ].filter(Boolean);
 
   const combinedPlot = (
     <>
       <View style={styles.stack}>
         <SeasonAxis {...frame} />
         <LevelPlot {...frame} doshas={DOSHAS} size="tall" />
-        <DateAxis timeline={timeline} pattern="d MMM" />
+        <DateAxis timeline={timeline} />
       </View>
       <View style={styles.stack}>
         {DOSHAS.map(dosha => (
@@ -50,7 +56,7 @@ export function LevelChart({ timeline }: Props): ReactElement {
           </Fragment>
         ))}
         <SeasonAxis {...frame} />
-        <DateAxis timeline={timeline} pattern="MMM yyyy" />
+        <DateAxis timeline={timeline} />
       </View>
       <SeasonLegend timeline={timeline} />
     </>
@@ -61,11 +67,12 @@ export function LevelChart({ timeline }: Props): ReactElement {
       <AppText variant="cardTitle" role="heading">
         Your levels, week by week
       </AppText>
-      {weekCount <= MAX_COMBINED_WEEK_COUNT ? combinedPlot : separatePlots}
-      <AppText variant="caption">
-        Dotted lines show your usual levels. A bold mark is a week when that
-        dosha was high.
-      </AppText>
+      {checkins.length <= MAX_COMBINED_POINT_COUNT
+        ? combinedPlot
+        : separatePlots}
+      {notes.length > 0 && (
+        <AppText variant="caption">{notes.join(' ')}</AppText>
+      )}
     </Card>
   );
 }

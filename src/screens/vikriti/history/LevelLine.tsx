@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 import { G, Path } from 'react-native-svg';
-import { getUsualLevels } from '../../../domain/checkinRecord';
 import type { CheckinTimeline } from '../../../domain/checkinTimeline';
-import { useAppSelector } from '../../../store/hooks';
 import { useTheme } from '../../../theme/useTheme';
 import type { Dosha, LocalDate } from '../../../types/ayurveda';
 import type { VikritiCheckin } from '../../../types/records';
 import {
-  getDateX,
-  getLevelY,
+  getAreaPath,
   getLinePath,
   getMarkerPath,
   type Point,
@@ -17,78 +14,70 @@ import {
 interface Props {
   dosha: Dosha;
   timeline: CheckinTimeline;
-  width: number;
-  height: number;
   markerRadius: number;
+  /** Of the area between the line and the usual level. */
+  areaOpacity: number;
+  getPoint(localDate: LocalDate, percent: number): Point;
 }
 
 const DRIFT_MARKER_GROWTH = 2.4;
 
-/** One dosha's levels, with a dashed line at its usual level and an outlined marker on each drift. */
+/** One dosha's levels, with a dotted line at its usual level and a larger marker on each drift. */
 export function LevelLine({
   dosha,
-  timeline,
-  width,
-  height,
+  timeline: { checkins, lastDate, constitution },
   markerRadius,
+  areaOpacity,
+  getPoint,
 }: Props): ReactElement {
-  const { colors, tones } = useTheme();
-  const profile = useAppSelector(state => state.profile);
-  const { checkins, lastDate } = timeline;
-  const { fill, text } = tones[dosha];
-
-  function getPoint(localDate: LocalDate, percent: number): Point {
-    return {
-      x: getDateX(timeline, width, localDate),
-      y: getLevelY(percent, height),
-    };
-  }
+  const { fill, text } = useTheme().tones[dosha];
 
   function getLevelPoint({ localDate, levels }: VikritiCheckin): Point {
     return getPoint(localDate, levels[dosha]);
   }
 
-  const points = checkins.map(getLevelPoint);
-  // Check-ins from before a retake have no usual level.
-  const firstComparable = checkins.find(
-    checkin => getUsualLevels(checkin, profile) !== null,
-  );
-  const usualLevels =
-    firstComparable && getUsualLevels(firstComparable, profile);
+  function getMarkersPath(marked: VikritiCheckin[], radius: number): string {
+    return marked
+      .map(checkin => getMarkerPath(dosha, getLevelPoint(checkin), radius))
+      .join('');
+  }
 
+  const drifts = checkins.filter(({ drift }) => drift === dosha);
   return (
     <G strokeLinejoin="round" strokeLinecap="round">
-      {usualLevels && (
+      {constitution && (
+        <>
+          <Path
+            d={getAreaPath(
+              constitution.checkins.map(getLevelPoint),
+              getPoint(lastDate, constitution.levels[dosha]).y,
+            )}
+            fill={fill}
+            fillOpacity={areaOpacity}
+          />
+          <Path
+            d={getLinePath([
+              getPoint(constitution.firstDate, constitution.levels[dosha]),
+              getPoint(lastDate, constitution.levels[dosha]),
+            ])}
+            stroke={fill}
+            strokeDasharray="2 4"
+          />
+        </>
+      )}
+      <Path
+        d={getLinePath(checkins.map(getLevelPoint))}
+        fill="none"
+        stroke={fill}
+        strokeWidth={2}
+      />
+      <Path d={getMarkersPath(checkins, markerRadius)} fill={fill} />
+      {drifts.length > 0 && (
         <Path
-          d={getLinePath([
-            getPoint(firstComparable.localDate, usualLevels[dosha]),
-            getPoint(lastDate, usualLevels[dosha]),
-          ])}
-          stroke={fill}
-          strokeDasharray="2 4"
+          d={getMarkersPath(drifts, markerRadius + DRIFT_MARKER_GROWTH)}
+          fill={text}
         />
       )}
-      <Path d={getLinePath(points)} fill="none" stroke={fill} strokeWidth={2} />
-      <Path
-        d={points
-          .map(point => getMarkerPath(dosha, point, markerRadius))
-          .join('')}
-        fill={fill}
-      />
-      {checkins
-        .filter(({ drift }) => drift === dosha)
-        .map(checkin => (
-          <Path
-            key={checkin.id}
-            d={getMarkerPath(
-              dosha,
-              getLevelPoint(checkin),
-              markerRadius + DRIFT_MARKER_GROWTH,
-            )}
-            fill={text}
-            stroke={colors.surface}
-          />
-        ))}
     </G>
   );
 }

@@ -4,8 +4,15 @@ import type { CheckinTimeline } from '../../../domain/checkinTimeline';
 import type { ToneName } from '../../../theme/colors';
 import { fonts } from '../../../theme/typography';
 import { useTheme } from '../../../theme/useTheme';
-import type { Dosha, Season } from '../../../types/ayurveda';
-import { AXIS_WIDTH, getLevelY, listSeasonBands } from './chartGeometry';
+import type { Dosha, LocalDate, Season } from '../../../types/ayurveda';
+import {
+  AXIS_WIDTH,
+  getDateX,
+  getLevelY,
+  listSeasonBands,
+  listTickPercents,
+  type Point,
+} from './chartGeometry';
 import { LevelLine } from './LevelLine';
 
 interface Props {
@@ -16,8 +23,8 @@ interface Props {
 }
 
 const PLOT_SIZES = {
-  tall: { height: 190, tickPercents: [0, 25, 50, 75, 100], markerRadius: 3.4 },
-  short: { height: 84, tickPercents: [0, 50, 100], markerRadius: 1.2 },
+  tall: { height: 190, markerRadius: 3.4, areaOpacity: 0 },
+  short: { height: 84, markerRadius: 1, areaOpacity: 0.22 },
 };
 const BAND_GAP = 2;
 const LABEL_GAP = 5;
@@ -41,7 +48,20 @@ export function LevelPlot({
   size,
 }: Props): ReactElement {
   const { colors, tones } = useTheme();
-  const { height, tickPercents, markerRadius } = PLOT_SIZES[size];
+  const { height, ...lineProps } = PLOT_SIZES[size];
+  const { checkins, constitution } = timeline;
+  const plottedRecords = constitution ? [...checkins, constitution] : checkins;
+  const tickPercents = listTickPercents(
+    plottedRecords.flatMap(({ levels }) => doshas.map(dosha => levels[dosha])),
+  );
+
+  function getPoint(localDate: LocalDate, percent: number): Point {
+    return {
+      x: getDateX(timeline, width, localDate),
+      y: getLevelY(tickPercents, height, percent),
+    };
+  }
+
   return (
     <Svg aria-hidden width={width} height={height}>
       {listSeasonBands(timeline, width).map(band => (
@@ -59,7 +79,7 @@ export function LevelPlot({
         <Text
           key={percent}
           x={AXIS_WIDTH - LABEL_GAP}
-          y={getLevelY(percent, height) + LABEL_BASELINE_OFFSET}
+          y={getLevelY(tickPercents, height, percent) + LABEL_BASELINE_OFFSET}
           textAnchor="end"
           fontFamily={fonts.regular}
           fontSize={11}
@@ -71,9 +91,8 @@ export function LevelPlot({
           key={dosha}
           dosha={dosha}
           timeline={timeline}
-          width={width}
-          height={height}
-          markerRadius={markerRadius}
+          getPoint={getPoint}
+          {...lineProps}
         />
       ))}
     </Svg>

@@ -6,13 +6,12 @@ import { ListRow } from '../../../components/ListRow';
 import { getNextCheckinDate } from '../../../domain/checkinSchedule';
 import { formatLocalDate } from '../../../domain/format';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { useAppSelector } from '../../../store/hooks';
-import { selectCheckinAvailability } from '../../../store/selectors/checkins';
+import { useCheckinAvailability } from '../useCheckinAvailability';
 
 /** Renders nothing for a user who cannot check in. */
 export function NextCheckinCard(): ReactElement | null {
   const navigation = useAppNavigation();
-  const availability = useAppSelector(selectCheckinAvailability);
+  const availability = useCheckinAvailability();
   if (availability.status === 'waiting') {
     const nextDate = getNextCheckinDate(availability.currentCheckin.localDate);
     return (

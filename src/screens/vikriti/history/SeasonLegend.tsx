@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getSeasonName } from '../../../catalog/queries';
-import { Chip } from '../../../components/Chip';
+import { IconLabel } from '../../../components/IconLabel';
 import { SEASON_ICONS } from '../../../components/seasonIcons';
-import { WrapRow } from '../../../components/WrapRow';
 import type { CheckinTimeline } from '../../../domain/checkinTimeline';
 
 interface Props {
@@ -13,15 +13,18 @@ interface Props {
 export function SeasonLegend({ timeline }: Props): ReactElement {
   const seasons = new Set(timeline.seasonSpans.map(({ season }) => season));
   return (
-    <WrapRow>
+    <View style={styles.legend}>
       {[...seasons].map(season => (
-        <Chip
+        <IconLabel
           key={season}
           label={getSeasonName(season)}
           icon={SEASON_ICONS[season]}
-          tone="neutral"
         />
       ))}
-    </WrapRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 2 },
+});

@@ -6,6 +6,8 @@ import type { Dosha, LocalDate, Season } from '../../../types/ayurveda';
 export const AXIS_WIDTH = 34;
 /** Keeps the outermost markers inside the plot. */
 const PLOT_PADDING = 10;
+const TICK_INTERVAL = 25;
+const MIN_INTERVAL_COUNT = 2;
 
 export interface Point {
   x: number;
@@ -24,8 +26,30 @@ export function getDateX(
   return left + fraction * (chartWidth - PLOT_PADDING - left);
 }
 
-export function getLevelY(percent: number, plotHeight: number): number {
-  return PLOT_PADDING + (1 - percent / 100) * (plotHeight - 2 * PLOT_PADDING);
+/** Ascending multiples of 25 that enclose `percents`. They span at least 50, so a small change looks small. */
+export function listTickPercents(percents: readonly number[]): number[] {
+  const lastIndex = Math.max(
+    Math.ceil(Math.max(...percents) / TICK_INTERVAL),
+    MIN_INTERVAL_COUNT,
+  );
+  const firstIndex = Math.min(
+    Math.floor(Math.min(...percents) / TICK_INTERVAL),
+    lastIndex - MIN_INTERVAL_COUNT,
+  );
+  return Array.from(
+    { length: lastIndex - firstIndex + 1 },
+    (_, index) => (firstIndex + index) * TICK_INTERVAL,
+  );
+}
+
+export function getLevelY(
+  tickPercents: readonly number[],
+  plotHeight: number,
+  percent: number,
+): number {
+  const maximum = Math.max(...tickPercents);
+  const fraction = (maximum - percent) / (maximum - Math.min(...tickPercents));
+  return PLOT_PADDING + fraction * (plotHeight - 2 * PLOT_PADDING);
 }
 
 /** Adjacent bands that fill the plot's width. */
@@ -48,6 +72,12 @@ export function listSeasonBands(
 
 export function getLinePath(points: readonly Point[]): string {
   return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
+}
+
+/** The area between the line through `points` and the horizontal at `baseY`. */
+export function getAreaPath(points: readonly Point[], baseY: number): string {
+  const basePoints = points.map(({ x }) => ({ x, y: baseY })).reverse();
+  return `${getLinePath([...points, ...basePoints])}Z`;
 }
 
 /** Vata is a circle, Pitta a triangle and Kapha a square, all of similar area. */

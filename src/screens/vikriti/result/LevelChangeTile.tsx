@@ -16,7 +16,7 @@ interface Props {
 
 function formatChange(points: number): string {
   if (points === 0) {
-    return 'Steady';
+    return 'Same';
   }
   return `${points > 0 ? 'Up' : 'Down'} ${Math.abs(points)}`;
 }

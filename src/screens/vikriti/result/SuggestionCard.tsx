@@ -15,13 +15,13 @@ interface Props {
 export function SuggestionCard({ suggestion }: Props): ReactElement {
   const { kind, domain, title, body } = suggestion;
   const item = getLinkedItem(suggestion);
-  const purpose = domain ? getDomainName(domain) : 'the season';
+  const purpose = domain ? getDomainName(domain) : 'in season';
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
         <IconTile icon={SUGGESTION_ICONS[kind]} />
         <View style={styles.titles}>
-          <AppText variant="overline">{`${kind} · for ${purpose}`}</AppText>
+          <AppText variant="overline">{`${kind} · ${purpose}`}</AppText>
           <AppText variant="cardTitle">{title}</AppText>
         </View>
       </View>
