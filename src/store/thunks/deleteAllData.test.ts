@@ -11,6 +11,7 @@ import { downloadTrack } from './downloads';
 import { updateDraft } from './drafts';
 import { createJournalEntry, saveJournalEntry } from './journal';
 import { exportJournal } from './journalExport';
+import { importJournal } from './journalImport';
 import { launchApp, syncWithDevice } from './lifecycle';
 import { sendStoreRequest, subscribeToOwnership } from './purchase';
 import { setReminderTime, syncReminders } from './reminders';
@@ -34,7 +35,8 @@ async function launchWithData() {
   store.dispatch(saveJournalEntry(entry));
   store.dispatch(syncReminders());
   store.dispatch(downloadTrack(getTrack('pitta-fire-and-water')));
-  services.fileSharing.temporaryFiles.set('export.json', '{}');
+  store.dispatch(exportJournal());
+  store.dispatch(sendStoreRequest('buy'));
   await jest.advanceTimersByTimeAsync(SETTLE_MS);
   return { store, services, entry };
 }
@@ -60,7 +62,6 @@ describe('deleteAllData', () => {
   it('leaves a purchase locked until it is restored', async () => {
     const { store } = await launchWithData();
     store.dispatch(subscribeToOwnership());
-    await store.dispatch(sendStoreRequest('buy'));
 
     await deleteAndSettle(store);
     await store.dispatch(syncWithDevice());
@@ -95,6 +96,7 @@ describe('deleteAllData with work in flight', () => {
       'setMany',
       entry => updateDraft({ target: { entry }, body: 'Edited' }),
     ],
+    ['a restore', 'billing', 'restore', () => sendStoreRequest('restore')],
     [
       'a reminder write',
       'storage',
@@ -148,6 +150,18 @@ describe('deleteAllData with work in flight', () => {
         fileSharing.temporaryFiles.clear();
         await store.dispatch(exportJournal());
       });
+
+    await deleteAndSettle(store);
+
+    expect(listDeviceData(services)).toEqual([]);
+  });
+
+  it('imports nothing from a file that finishes loading afterwards', async () => {
+    const { store, services } = await launchWithData();
+    const [text] = services.fileSharing.temporaryFiles.values();
+    services.fileSharing.pickedFile = { text, sizeBytes: text.length };
+    delayMethod(services.fileSharing, 'pickTextFile', 5000);
+    store.dispatch(importJournal());
 
     await deleteAndSettle(store);
 
