@@ -4,7 +4,12 @@ import {
   type LocalDate,
   type Season,
 } from '../types/ayurveda';
-import { addCalendarDays, countDaysBetween } from './localDate';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  createLocalDate,
+  parseLocalDate,
+} from './localDate';
 import { getSeasonSpan, type SeasonSpan } from './season';
 
 /** The occurrence of `season` that contains `localDate`, or else the next one. */
@@ -25,10 +30,15 @@ export function listUpcomingSeasonSpans(
   localDate: LocalDate,
   hemisphere: Hemisphere,
 ): SeasonSpan[] {
-  return SEASONS.map(season =>
-    getUpcomingSeasonSpan(season, localDate, hemisphere),
-  ).sort((first, second) =>
-    countDaysBetween(second.firstDate, first.firstDate),
+  const { year, month, day } = parseLocalDate(
+    getSeasonSpan(localDate, hemisphere).firstDate,
+  );
+  const monthsPerSeason = 12 / SEASONS.length;
+  return SEASONS.map((_, index) =>
+    getSeasonSpan(
+      createLocalDate(year, month + index * monthsPerSeason, day),
+      hemisphere,
+    ),
   );
 }
 

@@ -1,69 +1,16 @@
-import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { ContentCard } from '../../components/ContentCard';
+import type { ReactElement } from 'react';
+import { DeferredContent } from '../../components/DeferredContent';
 import { StackScreen } from '../../components/screen/StackScreen';
-import {
-  widenFilter,
-  type HerbOrRecipe,
-  type HerbsAndRecipesFilter,
-} from '../../domain/herbsAndRecipes';
-import { spacing } from '../../theme/layout';
-import { FilterControls } from './FilterControls';
-import { ResultsFooter } from './ResultsFooter';
-import { ResultsHeader } from './ResultsHeader';
-import { useFilterResults } from './useFilterResults';
-
-const INITIAL_FILTER: HerbsAndRecipesFilter = {
-  query: '',
-  category: 'all',
-  showsEverything: false,
-};
-
-function renderRow({ item }: { item: HerbOrRecipe }): ReactElement {
-  return (
-    <View style={styles.row}>
-      <ContentCard item={item} />
-    </View>
-  );
-}
+import { HerbsAndRecipesList } from './HerbsAndRecipesList';
 
 export function HerbsAndRecipesScreen(): ReactElement {
-  const [filter, setFilter] = useState(INITIAL_FILTER);
-  const results = useFilterResults(filter);
   return (
     <StackScreen title="Herbs & Recipes">
       {contentStyle => (
-        <FlatList
-          data={results?.rows}
-          renderItem={renderRow}
-          initialNumToRender={5}
-          maxToRenderPerBatch={3}
-          windowSize={5}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-          contentContainerStyle={contentStyle}
-          ListHeaderComponent={
-            <View style={styles.header}>
-              <FilterControls filter={filter} onChange={setFilter} />
-              {results && <ResultsHeader results={results} />}
-            </View>
-          }
-          ListFooterComponent={
-            results && (
-              <ResultsFooter
-                results={results}
-                onWidenFilter={() => setFilter(widenFilter(filter))}
-                onClearQuery={() => setFilter({ ...filter, query: '' })}
-              />
-            )
-          }
-        />
+        <DeferredContent>
+          <HerbsAndRecipesList contentStyle={contentStyle} />
+        </DeferredContent>
       )}
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: spacing.sectionGap, paddingBottom: spacing.cardGap },
-  row: { paddingBottom: spacing.cardGap },
-});

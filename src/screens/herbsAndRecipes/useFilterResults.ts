@@ -22,21 +22,13 @@ export interface FilterResults {
   hiddenCount: number;
 }
 
-/** Lags behind `filter`, and is null in the first frame, so that artwork never delays a tap or a keystroke. */
-export function useFilterResults(
-  filter: HerbsAndRecipesFilter,
-): FilterResults | null {
-  const deferredFilter = useDeferredValue<HerbsAndRecipesFilter | null>(
-    filter,
-    null,
-  );
+/** Lags behind `filter`, so that artwork never delays a tap or a keystroke. */
+export function useFilterResults(filter: HerbsAndRecipesFilter): FilterResults {
+  const deferredFilter = useDeferredValue(filter);
   const season = useAppSelector(selectSeason);
   const profile = useAppSelector(selectSuitabilityProfile);
 
   return useMemo(() => {
-    if (deferredFilter === null) {
-      return null;
-    }
     const items = [...listItems('herb'), ...listItems('recipe')];
     const matches = filterHerbsAndRecipes(
       items,

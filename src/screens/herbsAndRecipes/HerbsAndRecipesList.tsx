@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import {
+  FlatList,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { ContentCard } from '../../components/ContentCard';
+import {
+  widenFilter,
+  type HerbOrRecipe,
+  type HerbsAndRecipesFilter,
+} from '../../domain/herbsAndRecipes';
+import { spacing } from '../../theme/layout';
+import { FilterControls } from './FilterControls';
+import { ResultsFooter } from './ResultsFooter';
+import { ResultsHeader } from './ResultsHeader';
+import { useFilterResults } from './useFilterResults';
+
+interface Props {
+  contentStyle: StyleProp<ViewStyle>;
+}
+
+const INITIAL_FILTER: HerbsAndRecipesFilter = {
+  query: '',
+  category: 'all',
+  showsEverything: false,
+};
+
+function renderRow({ item }: { item: HerbOrRecipe }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <ContentCard item={item} />
+    </View>
+  );
+}
+
+export function HerbsAndRecipesList({ contentStyle }: Props): ReactElement {
+  const [filter, setFilter] = useState(INITIAL_FILTER);
+  const results = useFilterResults(filter);
+  return (
+    <FlatList
+      data={results.rows}
+      renderItem={renderRow}
+      initialNumToRender={5}
+      maxToRenderPerBatch={3}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={contentStyle}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <FilterControls filter={filter} onChange={setFilter} />
+          <ResultsHeader results={results} />
+        </View>
+      }
+      ListFooterComponent={
+        <ResultsFooter
+          results={results}
+          onWidenFilter={() => setFilter(widenFilter(filter))}
+          onClearQuery={() => setFilter({ ...filter, query: '' })}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.sectionGap, paddingBottom: spacing.cardGap },
+  row: { paddingBottom: spacing.cardGap },
+});
