@@ -1,4 +1,4 @@
-import { test } from '../helpers/fixtures';
+import { expect, test } from '../helpers/fixtures';
 import {
   expectVisibleText,
   openApp,
@@ -33,6 +33,7 @@ test('Seasons and a practice', async ({ page, checkScreen }) => {
   await pressControl(page, 'radio', 'Vasanta');
   await pressControl(page, 'radio', 'Herbs');
   await expectVisibleText(page, 'Triphala');
+  await expect(page.getByRole('radio', { name: 'Hemanta, now' })).toBeVisible();
   await checkScreen('seasons-herbs');
   await pressControl(page, 'radio', 'Grishma');
   await pressControl(page, 'radio', 'Foods');
