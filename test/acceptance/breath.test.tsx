@@ -12,11 +12,10 @@ import { getStoredRecord, listStoredRecords } from '../helpers/storedRecords';
 
 const LEAD_IN_SEC = 3;
 
-/** One `act` a second: React schedules the next tick only when an `act` ends. */
+/** Runs only the last second's tick and animation frames. */
 async function advanceSeconds(secondCount) {
-  for (let second = 0; second < secondCount; second++) {
-    await advanceClock(1000);
-  }
+  jest.setSystemTime(Date.now() + (secondCount - 1) * 1000);
+  await advanceClock(1000);
 }
 
 async function openSetup(techniqueId = 'sheetali') {
@@ -114,7 +113,9 @@ describe('cues', () => {
     await pressControl('switch', /Holds/);
     await pressButton('Begin');
 
-    await advanceSeconds(LEAD_IN_SEC + 6);
+    for (const phaseSec of [LEAD_IN_SEC, 4, 2]) {
+      await advanceSeconds(phaseSec);
+    }
 
     expect(listPlayedChannelIds(services)).toEqual([
       'breath:rest',
@@ -135,7 +136,9 @@ describe('cues', () => {
     await pressControl('checkbox', /I have read these cautions/);
     await pressButton('Begin');
 
-    await advanceSeconds(LEAD_IN_SEC + 9);
+    for (const phaseSec of [LEAD_IN_SEC, 4, 1, 1, 1, 1]) {
+      await advanceSeconds(phaseSec);
+    }
 
     expect(
       AccessibilityInfo.announceForAccessibility.mock.calls.flat(),

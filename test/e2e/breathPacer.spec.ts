@@ -7,6 +7,8 @@ import {
   pressButton,
 } from './helpers/interactions';
 
+test.use({ viewport: { width: 320, height: 568 } });
+
 /** Begins a free technique and moves the running clock `skippedMs` forward. */
 async function beginTechnique(page, techniqueId, skippedMs) {
   await openApp(page, { scenario: 'free' });
@@ -107,7 +109,6 @@ test('Kapalabhati strokes cause at most 3 React commits a second', async ({
 });
 
 test('the pacer fits 320x568 without scrolling', async ({ page }) => {
-  await page.setViewportSize({ width: 320, height: 568 });
   await beginTechnique(page, 'bhramari', 0);
 
   const overflowHeight = await page

@@ -3,9 +3,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
+import { Chip } from '../../../components/Chip';
 import { DoshaChip } from '../../../components/DoshaChip';
 import { PlayerScreen } from '../../../components/player/PlayerScreen';
 import { WrapRow } from '../../../components/WrapRow';
+import { capitalizeText } from '../../../domain/format';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsTaught } from '../../../store/selectors/breath';
 import { onDarkColors } from '../../../theme/colors';
@@ -47,12 +49,9 @@ export function TechniqueOverview({
       <View style={styles.summary}>
         <BreathFlower
           techniqueId={technique.id}
-          size={height * (isTaught ? 0.24 : 0.17)}
+          size={height * (isTaught ? 0.24 : 0.18)}
           fullness={fullness}
         />
-        <AppText variant="overline" color={onDarkColors.accent}>
-          {technique.category}
-        </AppText>
         <AppText variant="question" role="heading" align="center">
           {technique.subtitle}
         </AppText>
@@ -60,6 +59,7 @@ export function TechniqueOverview({
           {technique.body}
         </AppText>
         <WrapRow justify="center">
+          <Chip label={capitalizeText(technique.category)} tone="onDark" />
           {technique.doshas.map(dosha => (
             <DoshaChip key={dosha} dosha={dosha} />
           ))}
@@ -76,6 +76,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 8,
+    gap: 10,
   },
 });
