@@ -83,6 +83,25 @@ describe('Timer setup', () => {
     expectResourcesReleased(services);
   });
 
+  it('selects the soundscape that led to a purchase', async () => {
+    await renderSetup();
+    await pressControl('radio', 'Forest');
+
+    await pressButton(/^Buy/);
+
+    expect(screen.getByRole('radio', { name: 'Forest' })).toBeChecked();
+  });
+
+  it('keeps a setting that failed to save, and says so', async () => {
+    const services = await renderSetup();
+    services.storage.failsWrites = true;
+
+    await pressControl('radio', '30 minutes');
+
+    expectVisibleText('30 min');
+    expectVisibleText("These settings didn't save");
+  });
+
   it('replaces a preview with the timer', async () => {
     const services = await renderSetup();
     await pressControl('radio', 'Ocean');
