@@ -1,5 +1,6 @@
 import { launchStore } from '../../../test/helpers/launchStore';
 import { getStoredRecord } from '../../../test/helpers/storedRecords';
+import { launchAndPlayTrack, MEDITATION } from '../../../test/helpers/tracks';
 import { getItem } from '../../catalog/queries';
 import { selectIsTaught } from '../selectors/breath';
 import {
@@ -79,6 +80,16 @@ describe.each([
       kind: 'breath',
       contentId: techniqueId,
     });
+  });
+});
+
+describe('beginBreathSession', () => {
+  it('stops a track that is playing', async () => {
+    const { store, services } = await launchAndPlayTrack(MEDITATION, 5);
+
+    store.dispatch(beginBreathSession(dirga));
+
+    expect(services.audioPlayer.channels.size).toBe(0);
   });
 });
 
