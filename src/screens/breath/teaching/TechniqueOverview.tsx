@@ -3,11 +3,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { Chip } from '../../../components/Chip';
 import { DoshaChip } from '../../../components/DoshaChip';
 import { PlayerScreen } from '../../../components/player/PlayerScreen';
 import { WrapRow } from '../../../components/WrapRow';
-import { capitalizeText } from '../../../domain/format';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsTaught } from '../../../store/selectors/breath';
 import { onDarkColors } from '../../../theme/colors';
@@ -59,7 +57,6 @@ export function TechniqueOverview({
           {technique.body}
         </AppText>
         <WrapRow justify="center">
-          <Chip label={capitalizeText(technique.category)} tone="onDark" />
           {technique.doshas.map(dosha => (
             <DoshaChip key={dosha} dosha={dosha} />
           ))}
