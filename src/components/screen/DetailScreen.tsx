@@ -7,10 +7,10 @@ import { DeferredContent } from '../DeferredContent';
 import { HeroScreen } from './HeroScreen';
 
 interface Props {
-  /** `topInsetRatio` is the height that the notch and `headerTitle` cover, as a fraction of the clear height below. */
+  /** `topInsetRatio` is the height that the notch covers, as a fraction of the clear height below. */
   renderArtwork(topInsetRatio: number): ReactNode;
-  /** Shown in white over the picture, which must then be dark. */
-  headerTitle?: string;
+  /** 'dark' for a picture that is dark in both themes. */
+  backdrop?: 'dark' | 'artwork';
   overline: string;
   title: string;
   subtitle?: string;
@@ -23,7 +23,7 @@ const PICTURE_ASPECT_RATIO = 1.9;
 /** A page under a large picture. */
 export function DetailScreen({
   renderArtwork,
-  headerTitle,
+  backdrop = 'artwork',
   overline,
   title,
   subtitle,
@@ -31,18 +31,14 @@ export function DetailScreen({
   children,
 }: Props): ReactElement {
   const { contentWidth, topInset } = useScreenLayout();
-  const hasHeaderTitle = headerTitle !== undefined;
   const heightBelowHeader = Math.round(contentWidth / PICTURE_ASPECT_RATIO);
-  const pictureHeight = topInset + sizes.header + heightBelowHeader;
-  const coveredHeight = topInset + (hasHeaderTitle ? sizes.header / 2 : 0);
 
   return (
     <HeroScreen
-      title={headerTitle ?? title}
-      backdrop={hasHeaderTitle ? 'dark' : 'artwork'}
-      background={renderArtwork(
-        coveredHeight / (pictureHeight - coveredHeight),
-      )}
+      title={title}
+      isTitleHiddenAtTop
+      backdrop={backdrop}
+      background={renderArtwork(topInset / (sizes.header + heightBelowHeader))}
       heroContent={<View style={{ height: heightBelowHeader }} />}
     >
       <View style={styles.heading}>

@@ -10,8 +10,10 @@ import { ScreenFrame } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
 
 interface Props {
-  /** Adds a header with a back button. Over 'artwork', the title appears after scrolling. */
+  /** Adds a header with a back button. */
   title?: string;
+  /** Shows the title only after scrolling, which leaves the picture clear. */
+  isTitleHiddenAtTop?: boolean;
   backdrop: 'dark' | 'artwork';
   /** Fills the hero, under the status bar too. */
   background: ReactNode;
@@ -29,6 +31,7 @@ const OPAQUE_HEADER_OFFSET = 16;
 /** A screen that starts with a full-bleed picture or gradient. */
 export function HeroScreen({
   title,
+  isTitleHiddenAtTop = false,
   backdrop,
   background,
   heroContent,
@@ -42,10 +45,11 @@ export function HeroScreen({
   const bottomClearance = useBottomClearance();
   const [isScrolled, setIsScrolled] = useState(false);
   const hasHeader = title !== undefined;
+  const hasDarkTop = backdrop === 'dark' && !isScrolled;
   const sidePadding = { paddingHorizontal: horizontalPadding };
 
   return (
-    <ScreenFrame hasDarkTop={backdrop === 'dark' && !isScrolled}>
+    <ScreenFrame hasDarkTop={hasDarkTop}>
       <View
         style={[
           styles.header,
@@ -56,13 +60,19 @@ export function HeroScreen({
       >
         {hasHeader && (
           <ScreenHeader
-            title={isScrolled || backdrop === 'dark' ? title : undefined}
+            title={isScrolled || !isTitleHiddenAtTop ? title : undefined}
             backdrop={isScrolled ? 'plain' : backdrop}
           />
         )}
       </View>
       <ScrollView
         ref={scrollRef}
+        // iOS overscroll reveals this colour behind the white title and status bar.
+        style={hasDarkTop && styles.darkHero}
+        contentContainerStyle={[
+          styles.content,
+          { backgroundColor: colors.background },
+        ]}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={32}
         onScroll={event =>
@@ -103,6 +113,7 @@ export function HeroScreen({
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  content: { flexGrow: 1 },
   hero: {
     overflow: 'hidden',
     borderBottomLeftRadius: radii.hero,

@@ -23,8 +23,8 @@ export function GuideChapterScreen({
         renderArtwork={topInsetRatio => (
           <ChapterCover chapterId={chapter.id} topInsetRatio={topInsetRatio} />
         )}
-        headerTitle={getChapterLabel(chapter)}
-        overline={`${formatMinutes(chapter.durationSec)} read`}
+        backdrop="dark"
+        overline={`${getChapterLabel(chapter)} · ${formatMinutes(chapter.durationSec)} read`}
         title={chapter.title}
         summary={chapter.body}
       >

@@ -5,7 +5,7 @@ import { SeasonLandscape } from '../../components/illustrations/landscapes/Seaso
 import { PetalHalo } from '../../components/illustrations/PetalHalo';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { onDarkColors } from '../../theme/colors';
-import { radii, sizes } from '../../theme/layout';
+import { radii } from '../../theme/layout';
 import type { Season } from '../../types/ayurveda';
 import type { SeasonPractice } from '../../types/content';
 import { PRACTICE_ICONS } from './practiceIcons';
@@ -26,15 +26,15 @@ export function PracticeArtwork({ practice, season }: Props): ReactElement {
         timeOfDay={timeOfDay}
         landHeight={Math.round(contentWidth * 0.3)}
       />
-      <View style={[styles.emblem, { top: topInset + sizes.header }]}>
+      <View style={[styles.emblem, { top: topInset }]}>
         <View>
-          <PetalHalo size={contentWidth * 0.34} color={onDarkColors.accent} />
+          <PetalHalo size={contentWidth * 0.4} color={onDarkColors.accent} />
         </View>
         <View style={styles.badge}>
           <Icon
             icon={PRACTICE_ICONS[practice.category]}
             color={onDarkColors.onHighlight}
-            size={26}
+            size={28}
           />
         </View>
       </View>
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
   },
   badge: {
     position: 'absolute',
-    padding: 11,
+    padding: 13,
     borderRadius: radii.pill,
     backgroundColor: onDarkColors.highlight,
   },

@@ -24,15 +24,16 @@ export function SeasonPracticeScreen({
   const practice = getItem('seasonPractice', route.params.practiceId);
   const season = getCyclicItem(practice.seasons, 0);
   const { suitedLabel, suitedItems } = useSeasonItems('seasonPractice', season);
+  const timeNames = practice.timeOfDay.map(
+    timeOfDay => TIME_OF_DAY_NAMES[timeOfDay],
+  );
   return (
     <DetailScreen
       renderArtwork={() => (
         <PracticeArtwork practice={practice} season={season} />
       )}
-      headerTitle={getSeasonName(season)}
-      overline={formatList(
-        practice.timeOfDay.map(timeOfDay => TIME_OF_DAY_NAMES[timeOfDay]),
-      )}
+      backdrop="dark"
+      overline={`${getSeasonName(season)} · ${formatList(timeNames)}`}
       title={practice.title}
       summary={practice.body}
     >
