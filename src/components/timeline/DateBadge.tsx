@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatLocalDate } from '../../domain/format';
 import { useAppSelector } from '../../store/hooks';
@@ -15,7 +15,7 @@ interface Props {
 /** The column has a fixed width. */
 const MAX_FONT_SCALE = 1.3;
 
-export function DateBadge({ localDate }: Props): ReactElement {
+export const DateBadge = memo(({ localDate }: Props): ReactElement => {
   const { colors } = useTheme();
   const isToday = useAppSelector(selectLocalDate) === localDate;
   const textProps = {
@@ -38,7 +38,7 @@ export function DateBadge({ localDate }: Props): ReactElement {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatLocalDate } from '../../domain/format';
 import { getSeason } from '../../domain/season';
@@ -17,7 +17,7 @@ interface Props {
 const LAND_HEIGHT = 54;
 
 /** The month of `localDate`, over the landscape of its season. */
-export function MonthBanner({ localDate }: Props): ReactElement {
+export const MonthBanner = memo(({ localDate }: Props): ReactElement => {
   const hemisphere = useAppSelector(selectHemisphere);
   return (
     <View style={styles.banner}>
@@ -32,7 +32,7 @@ export function MonthBanner({ localDate }: Props): ReactElement {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: {
