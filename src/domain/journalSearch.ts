@@ -9,7 +9,7 @@ export interface EntryFilter {
   terms: readonly string[];
 }
 
-export interface ExcerptPart {
+interface ExcerptPart {
   text: string;
   isMatch: boolean;
 }

@@ -6,8 +6,10 @@ import { draftListSchema } from './schemas/journal';
 /** One key, so that launch lists no keys and a save clears its draft in the same write. */
 export const DRAFTS_KEY = `${KEY_PREFIXES.draft}journal`;
 
+/** Omits blank drafts, which would make a saved entry open as if its text were gone. */
 export async function readDrafts(database: Database): Promise<JournalDraft[]> {
-  return (await database.readRecord(DRAFTS_KEY, draftListSchema)) ?? [];
+  const drafts = await database.readRecord(DRAFTS_KEY, draftListSchema);
+  return drafts?.filter(draft => draft.body.trim() !== '') ?? [];
 }
 
 /** Android cannot read back a value above 2 MB, and a UTF-16 unit takes up to 3 bytes. */

@@ -25,7 +25,7 @@ export type JournalFileError =
   | { cause: 'invalidEntry'; entryNumber: number; field: string | null }
   | { cause: 'duplicateId'; entryNumber: number; firstEntryNumber: number };
 
-export type ParsedJournalFile =
+type ParsedJournalFile =
   { entries: JournalEntry[] } | { error: JournalFileError };
 
 const jsonSchema = v.pipe(v.string(), v.parseJson());

@@ -59,6 +59,14 @@ describe('journal drafts', () => {
     },
   );
 
+  it('are not restored when blank', async () => {
+    const { store, services } = await launchWithDrafts();
+
+    await store.dispatch(updateDraft({ ...EDIT_DRAFT, body: '' }));
+
+    expect(await readDraftsAfterRelaunch(services)).toEqual([NEW_DRAFT]);
+  });
+
   it('stay in memory when the write fails', async () => {
     const { store, services } = await launchStore();
     services.storage.failsWrites = true;
