@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+import { createTestServices } from '../helpers/createTestServices';
+import { pressButton } from '../helpers/interactions';
+import { launchApp } from '../helpers/renderApp';
+import { getStoredRecord } from '../helpers/storedRecords';
+
+async function restoreAfterReinstall() {
+  const services = createTestServices();
+  services.billing.ownership = 'finished';
+  await launchApp(services);
+  await pressButton('Skip for now');
+  await pressButton('Settings');
+  await pressButton(/^Restore purchase/);
+  return services;
+}
+
+describe('Acceptance check 6: restore', () => {
+  it('sets lifetimeUnlocked', async () => {
+    const services = await restoreAfterReinstall();
+
+    expect(getStoredRecord(services, 'profile').lifetimeUnlocked).toBe(true);
+  });
+
+  it('unlocks a screen that was already open', async () => {
+    await restoreAfterReinstall();
+
+    await pressButton('Go back');
+
+    expect(screen.getByLabelText('Check-in')).toBeOnTheScreen();
+  });
+});
