@@ -1,0 +1,112 @@
+import { execFileSync } from 'node:child_process';
+import {
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
+import { join, relative } from 'node:path';
+import { findForbiddenModules } from './forbiddenModules';
+
+const MAX_BYTECODE_BYTES = 4_000_000;
+const MAX_ASSET_BYTES = 7_000_000;
+const FONT_DIRECTORY = 'src/assets/fonts';
+const HERMESC_BY_PLATFORM: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+const HERMESC_PATH = join(
+  'node_modules/hermes-compiler/hermesc',
+  HERMESC_BY_PLATFORM[process.platform] ?? 'linux64-bin/hermesc',
+);
+
+function bundleJavaScript(platform: string, outputDirectory: string): void {
+  const options = {
+    '--platform': platform,
+    '--entry-file': 'index.js',
+    '--dev': 'false',
+    '--minify': 'true',
+    '--bundle-output': join(outputDirectory, 'main.js'),
+    '--sourcemap-output': join(outputDirectory, 'main.js.map'),
+    '--assets-dest': outputDirectory,
+  };
+  execFileSync(process.execPath, [
+    'node_modules/react-native/cli.js',
+    'bundle',
+    ...Object.entries(options).flat(),
+  ]);
+}
+
+function compileBytecode(outputDirectory: string): void {
+  execFileSync(HERMESC_PATH, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-output-source-map',
+    '-out',
+    join(outputDirectory, 'main.hbc'),
+    join(outputDirectory, 'main.js'),
+  ]);
+}
+
+function listBundledModules(outputDirectory: string): string[] {
+  const sourceMap: { sources: string[] } = JSON.parse(
+    readFileSync(join(outputDirectory, 'main.js.map'), 'utf8'),
+  );
+  return sourceMap.sources.map(sourcePath =>
+    relative('.', sourcePath).replaceAll('\\', '/'),
+  );
+}
+
+function sumAssetBytes(directory: string): number {
+  return readdirSync(directory, { recursive: true, withFileTypes: true })
+    .filter(entry => entry.isFile() && !entry.name.startsWith('main.'))
+    .reduce(
+      (total, entry) =>
+        total + statSync(join(entry.parentPath, entry.name)).size,
+      0,
+    );
+}
+
+function checkSize(
+  name: string,
+  byteCount: number,
+  maxByteCount: number,
+): void {
+  const isWithinBudget = byteCount <= maxByteCount;
+  console.log(
+    `${name}: ${(byteCount / 1e6).toFixed(2)} MB, ${isWithinBudget ? 'within' : 'OVER'} the budget of ${maxByteCount / 1e6} MB`,
+  );
+  if (!isWithinBudget) {
+    process.exitCode = 1;
+  }
+}
+
+for (const platform of ['ios', 'android']) {
+  const outputDirectory = join('build', platform);
+  rmSync(outputDirectory, { recursive: true, force: true });
+  mkdirSync(outputDirectory, { recursive: true });
+  bundleJavaScript(platform, outputDirectory);
+
+  const forbiddenModules = findForbiddenModules(
+    listBundledModules(outputDirectory),
+  );
+  if (forbiddenModules.length > 0) {
+    throw new Error(
+      `The ${platform} bundle must not contain ${forbiddenModules.join(', ')}`,
+    );
+  }
+
+  compileBytecode(outputDirectory);
+  checkSize(
+    `${platform} bytecode`,
+    statSync(join(outputDirectory, 'main.hbc')).size,
+    MAX_BYTECODE_BYTES,
+  );
+  checkSize(
+    `${platform} assets and fonts`,
+    sumAssetBytes(outputDirectory) + sumAssetBytes(FONT_DIRECTORY),
+    MAX_ASSET_BYTES,
+  );
+}
