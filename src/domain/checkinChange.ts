@@ -3,7 +3,7 @@ import type { VikritiCheckin } from '../types/records';
 
 const PERSISTENT_DRIFT_COUNT = 3;
 
-export type SymptomChange = 'settled' | 'continuing' | 'new';
+type SymptomChange = 'settled' | 'continuing' | 'new';
 
 /** A symptom of another dosha in the same domain is 'new'. Domains at baseline both times are omitted. */
 export function compareAnswers(

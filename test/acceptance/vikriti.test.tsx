@@ -142,8 +142,8 @@ describe('History', () => {
 
   it('opens on a retry after a failed read', async () => {
     const services = await renderWithVataCheckins(['2026-12-21']);
-    await pressButton('Check-in');
     services.storage.failsReads = true;
+    await pressButton('Check-in');
     await pressButton('See history');
 
     services.storage.failsReads = false;

@@ -15,7 +15,6 @@ import type { ScreenProps } from '../../types/routes';
 import { AnswerReview } from './AnswerReview';
 import { getQuestion } from './checkinCatalog';
 import { DOMAIN_ICONS } from './checkinIcons';
-import { useCheckinHistory } from './useCheckinHistory';
 
 const TITLE = 'Weekly check-in';
 const QUESTION_COUNT = CHECKIN_DOMAINS.length;
@@ -34,8 +33,6 @@ export function CheckinQuestionsScreen({
     const checkin = await dispatch(saveCheckin(steps.answers));
     setSavedId(checkin.id);
   });
-  // Loading now lets the result open with its comparison already in place.
-  useCheckinHistory();
 
   // Navigates after the render that turns the leave confirmation off.
   useEffect(() => {

@@ -67,6 +67,9 @@ test('a year of check-ins, then a refund', async ({ page, checkScreen }) => {
   await pressButton(page, 'Go back');
   await expectVisibleText(page, 'Part of Lifetime');
   await checkScreen('vikriti-locked');
+  await pressButton(page, 'Go back');
+  await expectVisibleText(page, 'Your past check-ins');
+  await checkScreen('vikriti-today-refunded');
 });
 
 test('a check-in without a dosha', async ({ page, checkScreen }) => {

@@ -30,14 +30,14 @@ export function ReadyView(): ReactElement {
       }
     >
       <TopicGrid />
-      {latestCheckin ? (
+      {latestCheckin && (
         <Section title="Last time">
           <CheckinCard checkin={latestCheckin} />
+          <HistoryButton variant="secondary" />
         </Section>
-      ) : (
-        <AboutSection />
       )}
-      <HistoryButton variant="text" />
+      <AboutSection />
+      {latestCheckin === null && <HistoryButton variant="text" />}
     </ResultScreen>
   );
 }

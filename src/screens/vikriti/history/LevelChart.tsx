@@ -16,18 +16,20 @@ interface Props {
   timeline: CheckinTimeline;
 }
 
-/** With more points, three lines in one plot obscure each other, so each gets its own. */
-const MAX_COMBINED_POINT_COUNT = 8;
+/** Over a longer period, three lines in one plot obscure each other, so each gets its own. */
+const MAX_COMBINED_WEEK_COUNT = 8;
 const CARD_BORDER_WIDTH = 1;
 
 export function LevelChart({ timeline }: Props): ReactElement {
   const { contentWidth } = useScreenLayout();
   const width = contentWidth - 2 * (spacing.card + CARD_BORDER_WIDTH);
-  const { checkins, constitution } = timeline;
+  const { weekCount, checkins, constitution } = timeline;
+  const hasLines = checkins.length > 1;
+  const isCombined = weekCount <= MAX_COMBINED_WEEK_COUNT || !hasLines;
   const frame = { timeline, width };
   const notes = [
-    checkins.length === 1 && 'The lines begin with your next check-in.',
-    constitution && 'Your usual levels are dotted.',
+    !hasLines && 'A second check-in begins the lines.',
+    constitution && 'Dashes show your usual levels.',
     checkins.some(({ drift }) => drift !== null) &&
       'A bold mark is a week when that dosha was high.',
   ].filter(Boolean);
@@ -47,19 +49,16 @@ export function LevelChart({ timeline }: Props): ReactElement {
     </>
   );
   const separatePlots = (
-    <>
-      <View style={styles.stack}>
-        {DOSHAS.map(dosha => (
-          <Fragment key={dosha}>
-            <LevelSummary dosha={dosha} checkins={checkins} />
-            <LevelPlot {...frame} doshas={[dosha]} size="short" />
-          </Fragment>
-        ))}
-        <SeasonAxis {...frame} />
-        <DateAxis timeline={timeline} />
-      </View>
-      <SeasonLegend timeline={timeline} />
-    </>
+    <View style={styles.stack}>
+      {DOSHAS.map(dosha => (
+        <Fragment key={dosha}>
+          <LevelSummary dosha={dosha} checkins={checkins} />
+          <LevelPlot {...frame} doshas={[dosha]} size="short" />
+        </Fragment>
+      ))}
+      <SeasonAxis {...frame} />
+      <DateAxis timeline={timeline} />
+    </View>
   );
 
   return (
@@ -67,9 +66,8 @@ export function LevelChart({ timeline }: Props): ReactElement {
       <AppText variant="cardTitle" role="heading">
         Your levels, week by week
       </AppText>
-      {checkins.length <= MAX_COMBINED_POINT_COUNT
-        ? combinedPlot
-        : separatePlots}
+      {isCombined ? combinedPlot : separatePlots}
+      <SeasonLegend {...frame} />
       {notes.length > 0 && (
         <AppText variant="caption">{notes.join(' ')}</AppText>
       )}

@@ -22,7 +22,7 @@ interface Props {
 
 const DRIFT_MARKER_GROWTH = 2.4;
 
-/** One dosha's levels, with a dotted line at its usual level and a larger marker on each drift. */
+/** One dosha's levels, with a dashed line at its usual level and a larger marker on each drift. */
 export function LevelLine({
   dosha,
   timeline: { checkins, lastDate, constitution },
@@ -36,8 +36,11 @@ export function LevelLine({
     return getPoint(localDate, levels[dosha]);
   }
 
-  function getMarkersPath(marked: VikritiCheckin[], radius: number): string {
-    return marked
+  function getMarkersPath(
+    markedCheckins: VikritiCheckin[],
+    radius: number,
+  ): string {
+    return markedCheckins
       .map(checkin => getMarkerPath(dosha, getLevelPoint(checkin), radius))
       .join('');
   }

@@ -47,7 +47,7 @@ export function LevelPlot({
   width,
   size,
 }: Props): ReactElement {
-  const { colors, tones } = useTheme();
+  const { colors, tones, isDark } = useTheme();
   const { height, ...lineProps } = PLOT_SIZES[size];
   const { checkins, constitution } = timeline;
   const plottedRecords = constitution ? [...checkins, constitution] : checkins;
@@ -72,7 +72,7 @@ export function LevelPlot({
           height={height}
           rx={6}
           fill={tones[SEASON_TONES[band.season]].tint}
-          fillOpacity={0.7}
+          fillOpacity={isDark ? 0.5 : 0.7}
         />
       ))}
       {tickPercents.map(percent => (

@@ -18,8 +18,8 @@ export function NextCheckinCard(): ReactElement | null {
       <Card>
         <ListRow
           icon={IconCalendar}
-          title={`Next check-in: ${formatLocalDate(nextDate)}`}
-          detail="Give this week's suggestions time"
+          title={`Next check-in: ${formatLocalDate(nextDate, 'd MMM')}`}
+          detail="Give small changes time"
         />
       </Card>
     );

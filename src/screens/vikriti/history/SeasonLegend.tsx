@@ -4,14 +4,26 @@ import { getSeasonName } from '../../../catalog/queries';
 import { IconLabel } from '../../../components/IconLabel';
 import { SEASON_ICONS } from '../../../components/seasonIcons';
 import type { CheckinTimeline } from '../../../domain/checkinTimeline';
+import {
+  listSeasonBands,
+  MIN_NAMED_BAND_WIDTH,
+  SEASON_ICON_SIZE,
+} from './chartGeometry';
 
 interface Props {
   timeline: CheckinTimeline;
+  width: number;
 }
 
 /** Names the icons of bands that are too narrow for a name. */
-export function SeasonLegend({ timeline }: Props): ReactElement {
-  const seasons = new Set(timeline.seasonSpans.map(({ season }) => season));
+export function SeasonLegend({ timeline, width }: Props): ReactElement | null {
+  const unnamedBands = listSeasonBands(timeline, width).filter(
+    band => band.width >= SEASON_ICON_SIZE && band.width < MIN_NAMED_BAND_WIDTH,
+  );
+  const seasons = new Set(unnamedBands.map(({ season }) => season));
+  if (seasons.size === 0) {
+    return null;
+  }
   return (
     <View style={styles.legend}>
       {[...seasons].map(season => (

@@ -4,6 +4,8 @@ import type { Dosha, LocalDate, Season } from '../../../types/ayurveda';
 
 /** Left of the plot, for the percentage labels. */
 export const AXIS_WIDTH = 34;
+export const SEASON_ICON_SIZE = 16;
+export const MIN_NAMED_BAND_WIDTH = 80;
 /** Keeps the outermost markers inside the plot. */
 const PLOT_PADDING = 10;
 const TICK_INTERVAL = 25;
