@@ -8,6 +8,7 @@ import {
   launchAndPlayTrack,
   LOCKED_MEDITATION,
   MEDITATION,
+  playTrack,
 } from '../../../test/helpers/tracks';
 import {
   selectNowPlayingTrackId,
@@ -21,6 +22,7 @@ import {
   stopTrack,
 } from './playback';
 import { updateProfile } from './profile';
+import { startTimer } from './startTimer';
 import { startTrack } from './startTrack';
 
 describe('startTrack', () => {
@@ -56,6 +58,28 @@ describe('startTrack', () => {
     const { services } = await launchAndPlayTrack(LOCKED_MEDITATION, 0);
 
     expect(getTrackChannel(services)).toBeUndefined();
+  });
+});
+
+describe('a track and the timer', () => {
+  it('plays only the track when it starts second', async () => {
+    const { store, services } = await launchStore();
+    store.dispatch(startTimer());
+
+    await playTrack(store, MEDITATION, 5);
+
+    expect([...services.audioPlayer.channels.keys()]).toEqual(['track']);
+    expect(selectPlayback(store.getState()).positionSec).toBe(5);
+  });
+
+  it('plays only the timer when it starts second', async () => {
+    const { store, services } = await launchAndPlayTrack(MEDITATION, 5);
+
+    store.dispatch(startTimer());
+    await advanceSeconds(5);
+
+    expect(getTrackChannel(services)).toBeUndefined();
+    expect(services.backgroundTimer.isRunning).toBe(true);
   });
 });
 
