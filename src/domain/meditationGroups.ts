@@ -2,7 +2,7 @@ import type { Meditation } from '../types/content';
 import { canAccess } from './access';
 import type { PoolFilter } from './pickPool';
 
-export interface MeditationGroups {
+interface MeditationGroups {
   /** These suit the dosha and the time of day. */
   suitedNow: Meditation[];
   otherTimes: Meditation[];
