@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { getItem, getSeasonName } from '../../catalog/queries';
 import { Cautions } from '../../components/Cautions';
+import { DeferredContent } from '../../components/DeferredContent';
 import { NumberedSteps } from '../../components/NumberedSteps';
 import { DetailScreen } from '../../components/screen/DetailScreen';
 import { Section } from '../../components/Section';
@@ -30,7 +31,9 @@ export function SeasonPracticeScreen({
   return (
     <DetailScreen
       renderArtwork={() => (
-        <PracticeArtwork practice={practice} season={season} />
+        <DeferredContent>
+          <PracticeArtwork practice={practice} season={season} />
+        </DeferredContent>
       )}
       backdrop="dark"
       overline={`${getSeasonName(season)} · ${formatList(timeNames)}`}
