@@ -25,5 +25,7 @@ export default defineConfig({
     cwd: __dirname,
     url: `http://127.0.0.1:${port}`,
     timeout: 180_000,
+    // Lets Vite release its lock before the next command starts.
+    gracefulShutdown: { signal: 'SIGTERM', timeout: 5000 },
   },
 });

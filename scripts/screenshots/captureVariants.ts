@@ -59,6 +59,13 @@ function measureScrollOverflow(): number {
   );
 }
 
+/** The page learns of a new size or colour scheme in its next frame, and then renders again. */
+async function waitForLayout(page: Page): Promise<void> {
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.waitForTimeout(LAYOUT_SETTLE_MS);
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 /** SCREENSHOT_VARIANTS, a comma-separated list of names, limits the variants. */
 export async function captureVariants(
   page: Page,
@@ -71,7 +78,7 @@ export async function captureVariants(
   )) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
-    await page.waitForTimeout(LAYOUT_SETTLE_MS);
+    await waitForLayout(page);
     if (name === 'large-text') {
       await page.evaluate(enlargeText);
     }
@@ -82,7 +89,7 @@ export async function captureVariants(
         ...viewport,
         height: Math.min(height, MAX_FULL_LENGTH_HEIGHT),
       });
-      await page.waitForTimeout(LAYOUT_SETTLE_MS);
+      await waitForLayout(page);
     }
     await page.screenshot({
       path: join(outputDirectory, name, `${stateName}.png`),

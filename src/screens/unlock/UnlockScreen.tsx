@@ -9,6 +9,7 @@ import { LinkCard } from '../../components/LinkCard';
 import { ResultScreen } from '../../components/screen/ResultScreen';
 import { showToast } from '../../components/ToastHost';
 import { useAppSelector } from '../../store/hooks';
+import { selectHasCheckins } from '../../store/selectors/checkins';
 import { selectLifetimeUnlocked } from '../../store/selectors/profile';
 import type { ScreenProps } from '../../types/routes';
 import { BenefitList } from './BenefitList';
@@ -33,9 +34,7 @@ export function UnlockScreen({
   route,
 }: ScreenProps<'Unlock'>): ReactElement {
   const lifetimeUnlocked = useAppSelector(selectLifetimeUnlocked);
-  const hasCheckins = useAppSelector(
-    state => state.profile.latestCheckinKey !== null,
-  );
+  const hasCheckins = useAppSelector(selectHasCheckins);
   const isFocused = useIsFocused();
   const destination = route.params?.destination;
 
