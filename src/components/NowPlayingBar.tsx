@@ -15,7 +15,7 @@ import {
   selectIsBuffering,
   selectPlaybackStatus,
   selectPositionSec,
-} from '../store/slices/playbackSlice';
+} from '../store/selectors/playback';
 import { stopTrack } from '../store/thunks/playback';
 import { savePlayback } from '../store/thunks/playbackProgress';
 import { onDarkColors } from '../theme/colors';

@@ -22,7 +22,7 @@ export function formatMinutes(durationSec: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-export function padTwoDigits(value: number): string {
+function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
@@ -57,6 +57,15 @@ export function formatCount(
   plural = `${singular}s`,
 ): string {
   return `${count} ${count === 1 ? singular : plural}`;
+}
+
+/** Decimal units, as both systems' storage settings use: "0 MB", "40 KB", "2.2 MB". */
+export function formatBytes(byteCount: number): string {
+  const kilobytes = Math.ceil(byteCount / 1000);
+  if (kilobytes > 0 && kilobytes < 100) {
+    return `${kilobytes} KB`;
+  }
+  return `${Math.round(byteCount / 100_000) / 10} MB`;
 }
 
 export function capitalizeText(text: string): string {

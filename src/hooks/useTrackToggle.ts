@@ -1,7 +1,7 @@
 import IconPlayerPause from '@tabler/icons-react-native/IconPlayerPause';
 import IconPlayerPlay from '@tabler/icons-react-native/IconPlayerPlay';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectPlaybackStatus } from '../store/slices/playbackSlice';
+import { selectPlaybackStatus } from '../store/selectors/playback';
 import { pauseTrack, resumeTrack } from '../store/thunks/playback';
 import type { IconComponent } from '../types/icon';
 

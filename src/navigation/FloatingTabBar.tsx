@@ -12,7 +12,7 @@ import { GradientFill } from '../components/GradientFill';
 import { NowPlayingBar } from '../components/NowPlayingBar';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useAppSelector } from '../store/hooks';
-import { selectNowPlayingTrackId } from '../store/slices/playbackSlice';
+import { selectNowPlayingTrackId } from '../store/selectors/playback';
 import { radii } from '../theme/layout';
 import { useTheme } from '../theme/useTheme';
 import type { IconComponent } from '../types/icon';

@@ -1,6 +1,6 @@
 import { createProfile } from '../../dev/scenarios/profile';
 import { startTimer } from '../../src/store/thunks/startTimer';
-import { TIMER_CHANNELS } from '../../src/store/timerAudio';
+import { TIMER_CHANNELS } from '../../src/store/audio/timerAudio';
 import { launchStore } from './launchStore';
 
 /** A free user's records. By default: 10 silent minutes with a bell at 5:00 and at the end. */

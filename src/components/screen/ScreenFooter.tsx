@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useAppSelector } from '../../store/hooks';
-import { selectNowPlayingTrackId } from '../../store/slices/playbackSlice';
+import { selectNowPlayingTrackId } from '../../store/selectors/playback';
 import { NowPlayingBar } from '../NowPlayingBar';
 
 interface Props {

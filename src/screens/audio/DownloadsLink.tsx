@@ -1,10 +1,10 @@
 import IconDownload from '@tabler/icons-react-native/IconDownload';
 import type { ReactElement } from 'react';
 import { LinkCard } from '../../components/LinkCard';
-import { formatBytes } from '../../domain/formatBytes';
+import { formatBytes } from '../../domain/format';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppSelector } from '../../store/hooks';
-import { selectDownloadedBytes } from '../../store/slices/downloadsSlice';
+import { selectDownloadedBytes } from '../../store/selectors/downloads';
 
 export function DownloadsLink(): ReactElement {
   const navigation = useAppNavigation();

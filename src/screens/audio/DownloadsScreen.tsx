@@ -6,14 +6,13 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { GradientCard } from '../../components/GradientCard';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { Section } from '../../components/Section';
-import { formatCount } from '../../domain/format';
-import { formatBytes } from '../../domain/formatBytes';
+import { formatBytes, formatCount } from '../../domain/format';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   selectDownloadedBytes,
   selectDownloads,
-} from '../../store/slices/downloadsSlice';
+} from '../../store/selectors/downloads';
 import { removeAllDownloads } from '../../store/thunks/downloads';
 import { onDarkColors } from '../../theme/colors';
 import { DownloadRow } from './downloads/DownloadRow';

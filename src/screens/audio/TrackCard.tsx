@@ -10,8 +10,8 @@ import { WrapRow } from '../../components/WrapRow';
 import { formatMinutes } from '../../domain/format';
 import { isAtEnd } from '../../domain/listening';
 import { useAppSelector } from '../../store/hooks';
-import { selectDownload } from '../../store/slices/downloadsSlice';
-import { selectEpisodePositionSec } from '../../store/slices/playbackSlice';
+import { selectDownload } from '../../store/selectors/downloads';
+import { selectEpisodePositionSec } from '../../store/selectors/playback';
 import { useTheme } from '../../theme/useTheme';
 import type { Track } from '../../types/content';
 

@@ -20,7 +20,7 @@ import {
   pauseTimer,
   resumeTimer,
 } from '../../store/thunks/timerEngine';
-import { getSoundscapeTitle } from '../../store/timerAudio';
+import { getSoundscapeTitle } from '../../store/audio/timerAudio';
 import { sizes } from '../../theme/layout';
 import { TimerBackground } from './TimerBackground';
 import { TimerDial } from './TimerDial';

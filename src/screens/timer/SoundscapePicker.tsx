@@ -11,7 +11,7 @@ import { Section } from '../../components/Section';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSoundscapeId } from '../../store/selectors/timer';
 import { stopSoundscapePreview } from '../../store/thunks/timer';
-import { getSoundscapeTitle } from '../../store/timerAudio';
+import { getSoundscapeTitle } from '../../store/audio/timerAudio';
 import { gradients } from '../../theme/colors';
 import type { SoundscapeId } from '../../types/scene';
 import { SoundscapeOption } from './SoundscapeOption';

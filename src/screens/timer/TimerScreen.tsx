@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { isRunActive, type TimerRun } from '../../store/slices/timerSlice';
 import { logFinishedRun } from '../../store/thunks/timer';
 import { endTimer } from '../../store/thunks/timerEngine';
-import { getSoundscapeTitle } from '../../store/timerAudio';
+import { getSoundscapeTitle } from '../../store/audio/timerAudio';
 import { describeDuration } from './describeDuration';
 import { RunningTimer } from './RunningTimer';
 import { TimerBackground } from './TimerBackground';

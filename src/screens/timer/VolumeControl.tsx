@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Slider } from '../../components/player/Slider';
 import { useServices } from '../../services/Services';
-import { setLoopVolume } from '../../store/timerAudio';
+import { setLoopVolume } from '../../store/audio/timerAudio';
 import { onDarkColors } from '../../theme/colors';
 import { radii } from '../../theme/layout';
 import { useTimerSettings } from './useTimerSettings';

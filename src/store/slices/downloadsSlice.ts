@@ -55,20 +55,6 @@ export const downloadsSlice = createSlice({
           : { ...download, status: 'failed' },
       );
     }),
-  selectors: {
-    selectDownloads: state => state.records,
-    selectDownload: (state, trackId: string) =>
-      state.records.find(download => download.contentId === trackId),
-    /** A whole number, 0-100. */
-    selectDownloadPercent: (state, download: Download | undefined) =>
-      download?.status === 'downloading'
-        ? Math.floor(Math.min(1, state.receivedBytes / download.bytes) * 100)
-        : 0,
-    selectDownloadedBytes: state =>
-      state.records
-        .filter(download => download.status === 'done')
-        .reduce((total, download) => total + download.bytes, 0),
-  },
 });
 
 export const {
@@ -77,9 +63,3 @@ export const {
   downloadChanged,
   downloadRemoved,
 } = downloadsSlice.actions;
-export const {
-  selectDownload,
-  selectDownloadedBytes,
-  selectDownloadPercent,
-  selectDownloads,
-} = downloadsSlice.selectors;

@@ -1,5 +1,4 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { isSessionComplete } from '../../domain/listening';
 import type { Track } from '../../types/content';
 import type { EpisodePositions, Session } from '../../types/records';
 import { launchRecordsLoaded } from '../actions';
@@ -79,32 +78,6 @@ export const playbackSlice = createSlice({
           current.status = 'paused';
         }
       }),
-  selectors: {
-    selectPlayback: state => state.current,
-    /** null unless `trackId` is the current track. */
-    selectPlaybackStatus: ({ current }, trackId: string) =>
-      current?.track.id === trackId ? current.status : null,
-    selectIsBuffering: ({ current }) =>
-      current?.status === 'playing' && current.isBuffering,
-    selectHasSaveFailed: ({ current }) => current?.hasSaveFailed ?? false,
-    /** Whole seconds, so that a subscriber renders once a second. */
-    selectPositionSec: ({ current }) => Math.floor(current?.positionSec ?? 0),
-    /** The session of a meditation that has ended with enough of it played. */
-    selectCompletedSession: ({ current }) =>
-      current?.status === 'ended' &&
-      isSessionComplete(current.track, current.playedSec)
-        ? current.session
-        : null,
-    /** The track that the now-playing bar shows. A completed session stays, to offer its note. */
-    selectNowPlayingTrackId: ({ current }) =>
-      current !== null &&
-      (current.status !== 'ended' ||
-        isSessionComplete(current.track, current.playedSec))
-        ? current.track.id
-        : null,
-    selectEpisodePositionSec: (state, trackId: string) =>
-      state.episodePositions[trackId] ?? 0,
-  },
 });
 
 export const {
@@ -113,13 +86,3 @@ export const {
   trackOpened,
   trackStopped,
 } = playbackSlice.actions;
-export const {
-  selectCompletedSession,
-  selectEpisodePositionSec,
-  selectHasSaveFailed,
-  selectIsBuffering,
-  selectNowPlayingTrackId,
-  selectPlayback,
-  selectPlaybackStatus,
-  selectPositionSec,
-} = playbackSlice.selectors;

@@ -12,7 +12,7 @@ import {
   selectDownloadedBytes,
   selectDownloadPercent,
   selectDownloads,
-} from '../slices/downloadsSlice';
+} from '../selectors/downloads';
 import { downloadTrack, removeAllDownloads, removeDownload } from './downloads';
 
 const FILE_PATH = 'meditations-still-water.m4a';

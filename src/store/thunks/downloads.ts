@@ -2,17 +2,16 @@ import { getTrack } from '../../catalog/trackQueries';
 import { canAccess } from '../../domain/access';
 import type { Track } from '../../types/content';
 import type { Download } from '../../types/records';
-import { downloadFile, throwIfAborted } from '../downloads/downloadFile';
-import { getDownloadQueue } from '../downloads/downloadQueue';
+import { downloadFile, throwIfAborted } from '../audio/downloadFile';
+import { getDownloadQueue } from '../audio/downloadQueue';
 import { FIXED_KEYS } from '../persistence/keys';
+import { selectDownload, selectDownloads } from '../selectors/downloads';
 import { selectLifetimeUnlocked } from '../selectors/profile';
 import {
   allDownloadsRemoved,
   bytesReceived,
   downloadChanged,
   downloadRemoved,
-  selectDownload,
-  selectDownloads,
   upsertDownload,
 } from '../slices/downloadsSlice';
 import type { AppThunk } from '../store';

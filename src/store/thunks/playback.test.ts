@@ -10,10 +10,7 @@ import {
   MEDITATION,
   playTrack,
 } from '../../../test/helpers/tracks';
-import {
-  selectNowPlayingTrackId,
-  selectPlayback,
-} from '../slices/playbackSlice';
+import { selectNowPlayingTrackId, selectPlayback } from '../selectors/playback';
 import {
   closeTrackPlayer,
   pauseTrack,

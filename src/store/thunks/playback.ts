@@ -1,11 +1,8 @@
 import { canAccess } from '../../domain/access';
 import { clampPositionSec } from '../../domain/listening';
+import { selectPlayback } from '../selectors/playback';
 import { selectLifetimeUnlocked } from '../selectors/profile';
-import {
-  playbackChanged,
-  selectPlayback,
-  trackStopped,
-} from '../slices/playbackSlice';
+import { playbackChanged, trackStopped } from '../slices/playbackSlice';
 import type { AppThunk } from '../store';
 import { savePlayback } from './playbackProgress';
 import {

@@ -4,10 +4,10 @@ import {
   isSessionComplete,
 } from '../../domain/listening';
 import { FIXED_KEYS } from '../persistence/keys';
+import { selectPlayback } from '../selectors/playback';
 import {
   episodePositionsSaved,
   playbackChanged,
-  selectPlayback,
 } from '../slices/playbackSlice';
 import type { AppThunk } from '../store';
 import { logSession } from './sessions';

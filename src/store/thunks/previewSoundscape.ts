@@ -1,9 +1,9 @@
 import { soundscapeAssets } from '../../assets/audio';
 import { FADE_STEP_MS, getFadeGain } from '../../domain/fade';
 import type { SoundscapeId } from '../../types/scene';
+import { TIMER_CHANNELS } from '../audio/timerAudio';
 import { previewChanged } from '../slices/timerSlice';
 import type { AppThunk } from '../store';
-import { TIMER_CHANNELS } from '../timerAudio';
 import { stopAllAudio } from './stopAllAudio';
 import { stopSoundscapePreview } from './timer';
 

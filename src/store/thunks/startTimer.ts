@@ -1,5 +1,6 @@
 import { createBellSchedule } from '../../domain/bellSchedule';
 import type { AudioEvent } from '../../services/AudioPlayer';
+import { loadTimerAudio } from '../audio/timerAudio';
 import { selectSoundscapeId } from '../selectors/timer';
 import {
   isRunActive,
@@ -8,7 +9,6 @@ import {
   type TimerRun,
 } from '../slices/timerSlice';
 import type { AppThunk } from '../store';
-import { loadTimerAudio } from '../timerAudio';
 import { createSession } from './sessions';
 import { stopAllAudio } from './stopAllAudio';
 import { logFinishedRun } from './timer';

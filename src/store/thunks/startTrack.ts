@@ -1,12 +1,12 @@
 import { canAccess } from '../../domain/access';
 import { isAtEnd } from '../../domain/listening';
 import type { Track } from '../../types/content';
-import { selectLifetimeUnlocked } from '../selectors/profile';
 import {
   selectEpisodePositionSec,
   selectPlaybackStatus,
-  trackOpened,
-} from '../slices/playbackSlice';
+} from '../selectors/playback';
+import { selectLifetimeUnlocked } from '../selectors/profile';
+import { trackOpened } from '../slices/playbackSlice';
 import type { AppThunk } from '../store';
 import { resumeTrack } from './playback';
 import { createSession } from './sessions';

@@ -1,5 +1,6 @@
 import { getElapsedMs, pauseStopwatch } from '../../domain/stopwatch';
 import type { Session } from '../../types/records';
+import { releaseTimerAudio } from '../audio/timerAudio';
 import { FIXED_KEYS } from '../persistence/keys';
 import {
   isRunActive,
@@ -8,7 +9,6 @@ import {
   type TimerRun,
 } from '../slices/timerSlice';
 import type { AppThunk } from '../store';
-import { releaseTimerAudio } from '../timerAudio';
 import { logSession } from './sessions';
 
 function getSessionAt(run: TimerRun, nowMs: number): Session {

@@ -2,15 +2,15 @@ import { CLOSING_BELL_SEC } from '../../assets/audio/durations';
 import { countElapsedIntervals, isBellDue } from '../../domain/bellSchedule';
 import { FADE_STEP_MS, getFadeGain } from '../../domain/fade';
 import { getElapsedMs, pauseStopwatch } from '../../domain/stopwatch';
-import { timerRunChanged, type TimerRun } from '../slices/timerSlice';
-import type { AppThunk } from '../store';
 import {
   pauseTimerAudio,
   playBell,
   playLoops,
   setLoopVolume,
   TIMER_CHANNELS,
-} from '../timerAudio';
+} from '../audio/timerAudio';
+import { timerRunChanged, type TimerRun } from '../slices/timerSlice';
+import type { AppThunk } from '../store';
 import { finishRun, saveTimerCheckpoint, stopTimer } from './timer';
 
 const TICK_INTERVAL_MS = 250;

@@ -9,8 +9,8 @@ import {
   MEDITATION,
   playTrack,
 } from '../../../test/helpers/tracks';
-import { selectDownload } from '../slices/downloadsSlice';
-import { selectPlayback } from '../slices/playbackSlice';
+import { selectDownload } from '../selectors/downloads';
+import { selectPlayback } from '../selectors/playback';
 import { resumeTrack } from './playback';
 import { TRACK_CHANNEL_ID } from './trackChannel';
 

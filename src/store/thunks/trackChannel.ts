@@ -1,11 +1,8 @@
 import { isAtEnd } from '../../domain/listening';
 import type { AudioEvent } from '../../services/AudioPlayer';
-import { selectDownload } from '../slices/downloadsSlice';
-import {
-  playbackChanged,
-  selectPlayback,
-  type Playback,
-} from '../slices/playbackSlice';
+import { selectDownload } from '../selectors/downloads';
+import { selectPlayback } from '../selectors/playback';
+import { playbackChanged, type Playback } from '../slices/playbackSlice';
 import type { AppThunk } from '../store';
 import { failDownload } from './downloads';
 import { reportPosition, savePlayback } from './playbackProgress';

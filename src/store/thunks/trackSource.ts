@@ -1,6 +1,6 @@
 import type { PlayableSource } from '../../services/AudioSource';
 import type { Track } from '../../types/content';
-import { selectDownload } from '../slices/downloadsSlice';
+import { selectDownload } from '../selectors/downloads';
 import type { AppThunk } from '../store';
 import { failDownload } from './downloads';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { getTrack } from '../../../catalog/trackQueries';
 import { ConfirmSheet } from '../../../components/ConfirmSheet';
-import { formatBytes } from '../../../domain/formatBytes';
+import { formatBytes } from '../../../domain/format';
 import { useAppDispatch } from '../../../store/hooks';
 import { removeDownload } from '../../../store/thunks/downloads';
 import type { Download } from '../../../types/records';

@@ -4,7 +4,7 @@ import IconRefresh from '@tabler/icons-react-native/IconRefresh';
 import IconX from '@tabler/icons-react-native/IconX';
 import { useState, type ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectDownloadPercent } from '../../../store/slices/downloadsSlice';
+import { selectDownloadPercent } from '../../../store/selectors/downloads';
 import { downloadTrack, removeDownload } from '../../../store/thunks/downloads';
 import type { Track } from '../../../types/content';
 import type { Download } from '../../../types/records';

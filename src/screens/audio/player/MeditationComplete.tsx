@@ -8,7 +8,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   selectHasSaveFailed,
   selectPlayback,
-} from '../../../store/slices/playbackSlice';
+} from '../../../store/selectors/playback';
 import { savePlayback } from '../../../store/thunks/playbackProgress';
 import { trackColors } from '../../../theme/trackColors';
 import type { Track } from '../../../types/content';

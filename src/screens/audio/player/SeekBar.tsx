@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   selectIsBuffering,
   selectPositionSec,
-} from '../../../store/slices/playbackSlice';
+} from '../../../store/selectors/playback';
 import { seekTrack } from '../../../store/thunks/playback';
 import { onDarkColors } from '../../../theme/colors';
 

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { WrapRow } from '../../../components/WrapRow';
 import { formatMinutes } from '../../../domain/format';
 import { useAppSelector } from '../../../store/hooks';
-import { selectDownload } from '../../../store/slices/downloadsSlice';
+import { selectDownload } from '../../../store/selectors/downloads';
 import { onDarkColors } from '../../../theme/colors';
 import type { Track } from '../../../types/content';
 import { DownloadFailure } from '../downloads/DownloadFailure';

@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   selectCompletedSession,
   selectPlaybackStatus,
-} from '../../../store/slices/playbackSlice';
+} from '../../../store/selectors/playback';
 import { closeTrackPlayer } from '../../../store/thunks/playback';
 import { startTrack } from '../../../store/thunks/startTrack';
 import type { Track } from '../../../types/content';

@@ -1,9 +1,9 @@
-import { bellAssets, silenceAsset, soundscapeAssets } from '../assets/audio';
-import { SOUNDSCAPE_LOOP_SEC } from '../assets/audio/durations';
-import { getItem } from '../catalog/queries';
-import type { AudioEvent, AudioPlayer } from '../services/AudioPlayer';
-import type { SoundscapeId } from '../types/scene';
-import type { TimerRun } from './slices/timerSlice';
+import { bellAssets, silenceAsset, soundscapeAssets } from '../../assets/audio';
+import { SOUNDSCAPE_LOOP_SEC } from '../../assets/audio/durations';
+import { getItem } from '../../catalog/queries';
+import type { AudioEvent, AudioPlayer } from '../../services/AudioPlayer';
+import type { SoundscapeId } from '../../types/scene';
+import type { TimerRun } from '../slices/timerSlice';
 
 type BellName = keyof typeof bellAssets;
 
