@@ -36,6 +36,12 @@ describe('Gradle build', () => {
     );
   });
 
+  it('minifies the release bundle', () => {
+    expect(appBuildScript).toContain(
+      'extraPackagerArgs = ["--minify", "true"]',
+    );
+  });
+
   it('packages the fonts from src/assets/fonts', () => {
     expect(appBuildScript).toContain('from(file("../../src/assets/fonts"))');
     expect(appBuildScript).toMatch(/"preBuild".*dependsOn\(syncFontAssets\)/);

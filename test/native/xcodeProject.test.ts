@@ -83,4 +83,18 @@ describe('project.pbxproj', () => {
     );
     expect(getTargetSettings('Release')).not.toHaveProperty('ENTRY_FILE');
   });
+
+  it('minifies the release bundle', () => {
+    expect(getTargetSettings('Release')).toHaveProperty(
+      'EXTRA_PACKAGER_ARGS',
+      '--minify true',
+    );
+  });
+
+  it('moves debug information from the release bytecode to a source map', () => {
+    expect(getTargetSettings('Release')).toHaveProperty(
+      'SOURCEMAP_FILE',
+      '$(DERIVED_FILE_DIR)/main.jsbundle.map',
+    );
+  });
 });
