@@ -1,3 +1,4 @@
+import IconX from '@tabler/icons-react-native/IconX';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '../hooks/useScreenLayout';
@@ -5,6 +6,7 @@ import { onDarkColors } from '../theme/colors';
 import { radii } from '../theme/layout';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
+import { IconButton } from './IconButton';
 
 interface Props {
   isVisible: boolean;
@@ -24,6 +26,7 @@ export function BottomSheet({
   if (!isVisible) {
     return null;
   }
+  const sidePadding = { paddingHorizontal: horizontalPadding };
   return (
     <Modal
       transparent
@@ -35,27 +38,30 @@ export function BottomSheet({
     >
       <View style={styles.backdrop} onAccessibilityEscape={onClose}>
         <Pressable
-          role="button"
-          aria-label="Close"
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
           onPress={onClose}
           style={styles.dismissArea}
         />
-        <ScrollView
-          bounces={false}
-          style={[styles.sheet, { backgroundColor: colors.surface }]}
-          contentContainerStyle={[
-            styles.content,
-            {
-              paddingHorizontal: horizontalPadding,
-              paddingBottom: bottomInset,
-            },
-          ]}
-        >
-          <AppText variant="question" role="heading">
-            {title}
-          </AppText>
-          {children}
-        </ScrollView>
+        <View style={[styles.sheet, { backgroundColor: colors.sheet }]}>
+          <View style={[styles.header, sidePadding]}>
+            <AppText variant="question" role="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon={IconX} label="Close" onPress={onClose} />
+          </View>
+          <ScrollView
+            bounces={false}
+            contentContainerStyle={[
+              styles.content,
+              sidePadding,
+              { paddingBottom: bottomInset },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        </View>
       </View>
     </Modal>
   );
@@ -70,9 +76,17 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
   },
   sheet: {
-    flexGrow: 0,
+    flexShrink: 1,
     borderTopLeftRadius: radii.hero,
     borderTopRightRadius: radii.hero,
   },
-  content: { paddingTop: 26, gap: 12 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingTop: 18,
+    paddingBottom: 10,
+  },
+  title: { flex: 1 },
+  content: { gap: 12 },
 });

@@ -29,7 +29,7 @@ export function DoshaMeter({
     <View style={styles.row}>
       <IconTile icon={DOSHA_ICONS[dosha]} tone={dosha} />
       <View style={styles.meter}>
-        <View style={styles.row}>
+        <View style={styles.labels}>
           <View style={styles.meter}>
             <WrapRow>
               <AppText variant="cardTitle">{name}</AppText>
@@ -66,6 +66,7 @@ export function DoshaMeter({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  labels: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   meter: { flex: 1, gap: 5 },
   marker: {
     position: 'absolute',

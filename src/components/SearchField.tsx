@@ -27,6 +27,7 @@ export function SearchField({ label, query, onChange }: Props): ReactElement {
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.4}
         style={[styles.input, { backgroundColor: colors.surface }]}
       />
       <View style={[styles.accessory, styles.searchIcon]}>

@@ -28,28 +28,32 @@ export function SegmentedControl<Value>({
     backgroundColor: colors.surface,
     borderColor: colors.border,
   };
+  // Equal widths, unless large text makes a segment wider and wraps the row.
+  const minWidth = `${99.9 / options.length}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map(option => {
         const isSelected = option.value === selectedValue;
         return (
-          <Touchable
-            key={option.label}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onSelect(option.value)}
-            style={[
-              styles.segment,
-              isSelected ? selectedStyle : unselectedStyle,
-            ]}
-          >
-            <AppText
-              variant="bodyMedium"
-              color={isSelected ? colors.onPrimary : undefined}
+          <View key={option.label} style={[styles.cell, { minWidth }]}>
+            <Touchable
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onSelect(option.value)}
+              style={[
+                styles.segment,
+                isSelected ? selectedStyle : unselectedStyle,
+              ]}
             >
-              {option.label}
-            </AppText>
-          </Touchable>
+              <AppText
+                variant="bodyMedium"
+                color={isSelected ? colors.onPrimary : undefined}
+                style={styles.label}
+              >
+                {option.label}
+              </AppText>
+            </Touchable>
+          </View>
         );
       })}
     </View>
@@ -57,12 +61,12 @@ export function SegmentedControl<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', margin: -4 },
+  cell: { flexGrow: 1, padding: 4 },
+  label: { fontSize: 13 },
   segment: {
-    flexGrow: 1,
-    minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    paddingHorizontal: 10,
+    paddingHorizontal: 4,
     borderWidth: 1,
     borderRadius: radii.button,
     alignItems: 'center',

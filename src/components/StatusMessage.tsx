@@ -2,6 +2,7 @@ import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { SpotIllustration } from './illustrations/SpotIllustration';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface Props {
   subject: ComponentProps<typeof SpotIllustration>['subject'];
@@ -18,9 +19,10 @@ export function StatusMessage({
   message,
   children,
 }: Props): ReactElement {
+  const isShort = useIsShortWindow();
   return (
     <View style={styles.container}>
-      <SpotIllustration subject={subject} size={148} />
+      <SpotIllustration subject={subject} size={isShort ? 96 : 148} />
       <AppText variant="question" role="heading" align="center">
         {title}
       </AppText>

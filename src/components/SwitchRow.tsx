@@ -27,7 +27,7 @@ export function SwitchRow({
         { backgroundColor: isOn ? colors.primary : colors.controlBorder },
       ]}
     >
-      <View style={[styles.thumb, { backgroundColor: colors.surface }]} />
+      <View style={[styles.thumb, { backgroundColor: colors.onPrimary }]} />
     </View>
   );
   return (

@@ -1,9 +1,9 @@
+import IconChristmasTree from '@tabler/icons-react-native/IconChristmasTree';
 import IconCloudRain from '@tabler/icons-react-native/IconCloudRain';
 import IconFlower from '@tabler/icons-react-native/IconFlower';
 import IconLeaf from '@tabler/icons-react-native/IconLeaf';
 import IconSnowflake from '@tabler/icons-react-native/IconSnowflake';
 import IconSun from '@tabler/icons-react-native/IconSun';
-import IconTrees from '@tabler/icons-react-native/IconTrees';
 import type { Season } from '../types/ayurveda';
 import type { IconComponent } from '../types/icon';
 
@@ -13,5 +13,5 @@ export const SEASON_ICONS: Record<Season, IconComponent> = {
   grishma: IconSun,
   varsha: IconCloudRain,
   sharat: IconLeaf,
-  hemanta: IconTrees,
+  hemanta: IconChristmasTree,
 };

@@ -17,6 +17,7 @@ describe.each([
     colors.background,
     colors.surface,
     colors.surfaceMuted,
+    colors.sheet,
     colors.primaryTint,
     questionnaire.card,
   ];

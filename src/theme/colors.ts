@@ -17,6 +17,8 @@ export interface ThemeColors {
   background: string;
   surface: string;
   surfaceMuted: string;
+  /** A bottom sheet's surface, which is opaque in every theme. */
+  sheet: string;
   border: string;
   /** Outline of radio buttons, checkboxes and switches. */
   controlBorder: string;
@@ -48,6 +50,7 @@ export const lightTheme: Theme = {
     background: '#FDFDFB',
     surface: '#FFFFFF',
     surfaceMuted: '#F0F3F4',
+    sheet: '#FFFFFF',
     border: '#E6ECEA',
     controlBorder: '#7F918B',
     textPrimary: '#0F172A',
@@ -84,6 +87,7 @@ export const darkTheme: Theme = {
     background: '#0A1714',
     surface: '#12231F',
     surfaceMuted: '#1B302A',
+    sheet: '#152823',
     border: '#223832',
     controlBorder: '#6B857C',
     textPrimary: '#EEF5F1',
@@ -115,6 +119,7 @@ export const onDarkColors = {
   text: '#FFFFFF',
   textSecondary: '#DDEEE7',
   accent: '#F5D08A',
+  surface: 'rgba(255, 255, 255, 0.07)',
   control: 'rgba(255, 255, 255, 0.14)',
   chip: 'rgba(4, 26, 21, 0.5)',
   track: 'rgba(255, 255, 255, 0.18)',
@@ -122,6 +127,29 @@ export const onDarkColors = {
   onHighlight: '#0F3D34',
   backdrop: 'rgba(4, 15, 12, 0.6)',
 } as const;
+
+/** Translucent surfaces and a gold accent, which suit any player's background. */
+export const playerTheme: Theme = {
+  ...darkTheme,
+  colors: {
+    ...darkTheme.colors,
+    primary: onDarkColors.accent,
+    primaryTint: onDarkColors.control,
+    onPrimary: onDarkColors.onHighlight,
+    surface: onDarkColors.surface,
+    border: onDarkColors.control,
+    textBody: onDarkColors.textSecondary,
+    textMuted: onDarkColors.textSecondary,
+  },
+  tones: {
+    ...darkTheme.tones,
+    primary: {
+      fill: onDarkColors.accent,
+      tint: onDarkColors.surface,
+      text: onDarkColors.accent,
+    },
+  },
+};
 
 export const gradients = {
   hero: ['#0F3D34', '#0D614E', '#14937A'],

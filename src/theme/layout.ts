@@ -21,5 +21,6 @@ export const sizes = {
   header: 56,
   /** Windows narrower than this use `spacing.screenCompact`. */
   compactWidth: 360,
+  compactHeight: 700,
   maxContentWidth: 600,
 } as const;

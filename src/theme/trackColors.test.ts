@@ -6,7 +6,6 @@ describe('trackColors', () => {
   it.each([
     onDarkColors.textSecondary,
     onDarkColors.accent,
-    darkTheme.colors.primary,
     darkTheme.colors.danger,
   ])('gives %s text a contrast of at least 4.5', textColor => {
     const ratios = Object.values(trackColors).map(color =>

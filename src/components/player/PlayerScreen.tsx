@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { darkTheme, gradients } from '../../theme/colors';
+import { gradients, playerTheme } from '../../theme/colors';
 import { ThemeOverrideContext } from '../../theme/useTheme';
 import { GradientFill } from '../GradientFill';
 import { StackScreen, type StackScreenProps } from '../screen/StackScreen';
@@ -12,7 +12,7 @@ export function PlayerScreen({
   ...screenProps
 }: Props): ReactElement {
   return (
-    <ThemeOverrideContext value={darkTheme}>
+    <ThemeOverrideContext value={playerTheme}>
       <StackScreen
         backdrop="dark"
         hidesNowPlaying

@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { Chip } from '../Chip';
 import { ErrorNotice } from '../ErrorNotice';
 import { LotusMark } from '../illustrations/LotusMark';
+import { useIsShortWindow } from '../useIsShortWindow';
 import { WrapRow } from '../WrapRow';
 import { PlayerScreen } from './PlayerScreen';
 
@@ -33,6 +34,7 @@ export function SessionComplete({
   background,
 }: Props): ReactElement {
   const navigation = useAppNavigation();
+  const markSize = useIsShortWindow() ? 52 : 92;
 
   function openSessionNote(): void {
     navigation.replace('JournalEditor', {
@@ -62,9 +64,13 @@ export function SessionComplete({
   return (
     <PlayerScreen title={title} background={background} footer={footer}>
       <View style={styles.summary}>
-        <View style={[styles.ring, styles.outerRing]}>
-          <View style={[styles.ring, styles.innerRing]}>
-            <LotusMark size={92} />
+        <View
+          style={[styles.ring, styles.outerRing, { padding: markSize * 0.2 }]}
+        >
+          <View
+            style={[styles.ring, styles.innerRing, { padding: markSize * 0.3 }]}
+          >
+            <LotusMark size={markSize} />
           </View>
         </View>
         <AppText
@@ -101,12 +107,10 @@ const styles = StyleSheet.create({
   },
   ring: { borderRadius: 999, alignItems: 'center', justifyContent: 'center' },
   outerRing: {
-    width: 184,
-    height: 184,
     marginBottom: 14,
     borderWidth: 1,
     borderColor: onDarkColors.track,
   },
-  innerRing: { width: 148, height: 148, backgroundColor: onDarkColors.chip },
+  innerRing: { aspectRatio: 1, backgroundColor: onDarkColors.chip },
   message: { maxWidth: 300 },
 });

@@ -1,10 +1,11 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useBottomClearance } from '../../hooks/useBottomClearance';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { gradients } from '../../theme/colors';
+import { gradients, onDarkColors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
+import { Divider } from '../Divider';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame } from './ScreenFrame';
 import { ScreenHeader } from './ScreenHeader';
@@ -12,7 +13,7 @@ import { ScreenHeader } from './ScreenHeader';
 interface Props {
   /** Adds a header with a back button. */
   title?: string;
-  /** Shows the title only after scrolling, which leaves the picture clear. */
+  /** Shows the title only once the hero has scrolled away, which leaves the picture clear. */
   isTitleHiddenAtTop?: boolean;
   backdrop: 'dark' | 'artwork';
   /** Fills the hero, under the status bar too. */
@@ -26,7 +27,19 @@ interface Props {
   children: ReactNode;
 }
 
-const OPAQUE_HEADER_OFFSET = 16;
+const FADE_DISTANCE = 20;
+
+/** An opacity that reaches 1 when `scrollOffset` reaches `endOffset`. */
+function createFadeIn(
+  scrollOffset: Animated.Value,
+  endOffset: number,
+): Animated.AnimatedInterpolation<number> {
+  return scrollOffset.interpolate({
+    inputRange: [endOffset - FADE_DISTANCE, endOffset],
+    outputRange: [0, 1],
+    extrapolate: 'clamp',
+  });
+}
 
 /** A screen that starts with a full-bleed picture or gradient. */
 export function HeroScreen({
@@ -43,50 +56,65 @@ export function HeroScreen({
   const { colors } = useTheme();
   const { horizontalPadding, topInset } = useScreenLayout();
   const bottomClearance = useBottomClearance();
-  const [isScrolled, setIsScrolled] = useState(false);
+  const [scrollOffset] = useState(() => new Animated.Value(0));
+  const [heroHeight, setHeroHeight] = useState(Number.MAX_SAFE_INTEGER);
+  const [isPastHero, setIsPastHero] = useState(false);
   const hasHeader = title !== undefined;
-  const hasDarkTop = backdrop === 'dark' && !isScrolled;
+  const hasDarkTop = backdrop === 'dark' && !isPastHero;
+  const headerHeight = topInset + (hasHeader ? sizes.header : 0);
+  const heroEndOffset = heroHeight - headerHeight - Math.max(overlap, 0);
   const sidePadding = { paddingHorizontal: horizontalPadding };
+
+  function updateHeader(offset: number): void {
+    scrollOffset.setValue(offset);
+    setIsPastHero(offset > heroEndOffset - FADE_DISTANCE / 2);
+  }
 
   return (
     <ScreenFrame hasDarkTop={hasDarkTop}>
-      <View
-        style={[
-          styles.header,
-          sidePadding,
-          { paddingTop: topInset },
-          isScrolled && { backgroundColor: colors.background },
-        ]}
-      >
+      <View style={[styles.header, sidePadding, { paddingTop: topInset }]}>
+        {!isTitleHiddenAtTop && (
+          <Animated.View
+            style={[
+              StyleSheet.absoluteFill,
+              hasHeader ? styles.darkHero : styles.statusBarScrim,
+              { opacity: createFadeIn(scrollOffset, FADE_DISTANCE) },
+            ]}
+          />
+        )}
+        <Animated.View
+          style={[
+            StyleSheet.absoluteFill,
+            {
+              backgroundColor: colors.background,
+              opacity: createFadeIn(scrollOffset, heroEndOffset),
+            },
+          ]}
+        />
+        {isPastHero && <Divider edge="bottom" />}
         {hasHeader && (
           <ScreenHeader
-            title={isScrolled || !isTitleHiddenAtTop ? title : undefined}
-            backdrop={isScrolled ? 'plain' : backdrop}
+            title={isPastHero || !isTitleHiddenAtTop ? title : undefined}
+            backdrop={isPastHero ? 'plain' : backdrop}
           />
         )}
       </View>
       <ScrollView
         ref={scrollRef}
-        // iOS overscroll reveals this colour behind the white title and status bar.
-        style={hasDarkTop && styles.darkHero}
-        contentContainerStyle={[
-          styles.content,
-          { backgroundColor: colors.background },
-        ]}
         keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={32}
-        onScroll={event =>
-          setIsScrolled(
-            event.nativeEvent.contentOffset.y > OPAQUE_HEADER_OFFSET,
-          )
-        }
+        scrollEventThrottle={16}
+        onScroll={event => updateHeader(event.nativeEvent.contentOffset.y)}
       >
+        {backdrop === 'dark' && (
+          <View style={[styles.overscroll, styles.darkHero]} />
+        )}
         <View
+          onLayout={event => setHeroHeight(event.nativeEvent.layout.height)}
           style={[
             styles.hero,
             backdrop === 'dark' && styles.darkHero,
             sidePadding,
-            { paddingTop: topInset + (hasHeader ? sizes.header : 0) },
+            { paddingTop: headerHeight },
           ]}
         >
           {background}
@@ -106,6 +134,9 @@ export function HeroScreen({
           {children}
         </View>
       </ScrollView>
+      <View>
+        <Divider edge="bottom" />
+      </View>
       <ScreenFooter hidesNowPlaying={!hasHeader}>{footer}</ScreenFooter>
     </ScreenFrame>
   );
@@ -113,7 +144,9 @@ export function HeroScreen({
 
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-  content: { flexGrow: 1 },
+  statusBarScrim: { backgroundColor: onDarkColors.backdrop },
+  // iOS reveals this area behind the white title and status bar.
+  overscroll: { position: 'absolute', top: -1000, height: 1000, width: '100%' },
   hero: {
     overflow: 'hidden',
     borderBottomLeftRadius: radii.hero,

@@ -1,48 +1,75 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import {
   ScrollView,
   StyleSheet,
-  type StyleProp,
-  type ViewStyle,
+  View,
+  type ScrollViewProps,
 } from 'react-native';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { spacing } from '../../theme/layout';
+import { Divider } from '../Divider';
 
-/** Sections to scroll, or a function that renders a list with the given `contentContainerStyle`. */
+export type ScrollProps = Pick<
+  ScrollViewProps,
+  'contentContainerStyle' | 'onScroll' | 'scrollEventThrottle'
+>;
+
+/** Sections to scroll, or a function that renders a list with the given `scrollProps`. */
 export type ScreenChildren =
-  ReactNode | ((contentStyle: StyleProp<ViewStyle>) => ReactElement);
+  ReactNode | ((scrollProps: ScrollProps) => ReactElement);
 
 interface Props {
   bottomClearance: number;
   children: ScreenChildren;
 }
 
+/** The scrolling part of a screen, with a divider wherever it passes under a header or footer. */
 export function ScreenContent({
   bottomClearance,
   children,
 }: Props): ReactElement {
   const { horizontalPadding } = useScreenLayout();
-  const contentStyle = [
-    styles.content,
-    {
-      paddingHorizontal: horizontalPadding,
-      paddingBottom: bottomClearance + spacing.sectionGap,
-    },
-  ];
-  if (typeof children === 'function') {
-    return children(contentStyle);
-  }
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isList = typeof children === 'function';
+  const hasOverflow =
+    isList || contentHeight - spacing.sectionGap > viewportHeight;
+  const scrollProps: ScrollProps = {
+    contentContainerStyle: [
+      styles.content,
+      !isList && styles.sections,
+      {
+        paddingHorizontal: horizontalPadding,
+        paddingBottom: bottomClearance + spacing.sectionGap,
+      },
+    ],
+    scrollEventThrottle: 32,
+    onScroll: event => setIsScrolled(event.nativeEvent.contentOffset.y > 0),
+  };
+
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[contentStyle, styles.sections]}
-    >
-      {children}
-    </ScrollView>
+    <View style={styles.viewport}>
+      {isList ? (
+        children(scrollProps)
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          {...scrollProps}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {isScrolled && <Divider edge="top" />}
+      {hasOverflow && <Divider edge="bottom" />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  viewport: { flex: 1 },
   content: { flexGrow: 1, paddingTop: 6 },
   sections: { gap: spacing.sectionGap },
 });

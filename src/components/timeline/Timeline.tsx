@@ -2,11 +2,12 @@ import { useScrollToTop } from '@react-navigation/native';
 import { useRef, type ReactElement } from 'react';
 import { FlatList, type FlatListProps } from 'react-native';
 import type { LocalDate } from '../../types/ayurveda';
+import type { ScrollProps } from '../screen/ScreenContent';
 import { TimelineRow } from './TimelineRow';
 
 interface Props<Item> extends Pick<
   FlatListProps<Item>,
-  | 'contentContainerStyle'
+  | keyof ScrollProps
   | 'ListHeaderComponent'
   | 'ListEmptyComponent'
   | 'ListFooterComponent'

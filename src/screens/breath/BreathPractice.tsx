@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { formatDuration } from '../../components/player/formatDuration';
 import { SessionComplete } from '../../components/player/SessionComplete';
 import type { BreathPlan } from '../../domain/breathPlan';
 import { formatCount } from '../../domain/format';
@@ -10,7 +11,6 @@ import type { Technique } from '../../types/content';
 import type { Session } from '../../types/records';
 import { BreathBackground } from './BreathBackground';
 import { BreathSetup } from './BreathSetup';
-import { formatDuration } from './formatDuration';
 import { BreathPacer } from './pacer/BreathPacer';
 import { useBreathSettings } from './useBreathSettings';
 import { CompletionCue } from './CompletionCue';
@@ -71,8 +71,8 @@ export function BreathPractice({ technique }: Props): ReactElement {
             title={technique.title}
             message="Let the breath return to its own pace. Stay a moment and notice how you feel."
             facts={[
-              formatCount(stage.session.rounds ?? 0, 'round'),
               formatDuration(stage.session.durationSec),
+              formatCount(stage.session.rounds ?? 0, 'round'),
             ]}
             session={stage.session}
             background={<BreathBackground />}

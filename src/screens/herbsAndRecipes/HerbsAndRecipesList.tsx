@@ -1,12 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import {
-  FlatList,
-  StyleSheet,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { ContentCard } from '../../components/ContentCard';
+import type { ScrollProps } from '../../components/screen/ScreenContent';
 import {
   widenFilter,
   type HerbOrRecipe,
@@ -19,7 +14,7 @@ import { ResultsHeader } from './ResultsHeader';
 import { useFilterResults } from './useFilterResults';
 
 interface Props {
-  contentStyle: StyleProp<ViewStyle>;
+  scrollProps: ScrollProps;
 }
 
 const INITIAL_FILTER: HerbsAndRecipesFilter = {
@@ -36,7 +31,7 @@ function renderRow({ item }: { item: HerbOrRecipe }): ReactElement {
   );
 }
 
-export function HerbsAndRecipesList({ contentStyle }: Props): ReactElement {
+export function HerbsAndRecipesList({ scrollProps }: Props): ReactElement {
   const [filter, setFilter] = useState(INITIAL_FILTER);
   const results = useFilterResults(filter);
   return (
@@ -48,7 +43,7 @@ export function HerbsAndRecipesList({ contentStyle }: Props): ReactElement {
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={contentStyle}
+      {...scrollProps}
       ListHeaderComponent={
         <View style={styles.header}>
           <FilterControls filter={filter} onChange={setFilter} />

@@ -6,9 +6,9 @@ import { HerbsAndRecipesList } from './HerbsAndRecipesList';
 export function HerbsAndRecipesScreen(): ReactElement {
   return (
     <StackScreen title="Herbs & Recipes">
-      {contentStyle => (
+      {scrollProps => (
         <DeferredContent>
-          <HerbsAndRecipesList contentStyle={contentStyle} />
+          <HerbsAndRecipesList scrollProps={scrollProps} />
         </DeferredContent>
       )}
     </StackScreen>

@@ -102,12 +102,16 @@ export function JournalEditorScreen({
         footer={body === savedEntry?.body ? undefined : footer}
         hidesNowPlaying
       >
-        {contentStyle => (
+        {scrollProps => (
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             onLayout={revealEmptyInput}
-            contentContainerStyle={[contentStyle, styles.content]}
+            {...scrollProps}
+            contentContainerStyle={[
+              scrollProps.contentContainerStyle,
+              styles.content,
+            ]}
           >
             <PromptBanner type={type} localDate={localDate} />
             {type === 'reflection' && (

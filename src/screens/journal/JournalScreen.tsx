@@ -76,14 +76,14 @@ export function JournalScreen(): ReactElement {
         title="Journal"
         action={{ icon: IconPlus, label: 'New entry', onPress: openTypeSheet }}
       >
-        {contentStyle => (
+        {scrollProps => (
           <Timeline
             records={entries}
             renderRecord={entry => (
               <EntryRow entry={entry} searchTerms={filter.terms} />
             )}
             monthHeading={filter.terms.length > 0 ? 'text' : 'banner'}
-            contentContainerStyle={contentStyle}
+            {...scrollProps}
             ListHeaderComponent={header}
             ListEmptyComponent={status === 'loaded' ? emptyMessage : null}
             ListFooterComponent={

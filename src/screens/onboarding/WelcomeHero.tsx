@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { SeasonLandscape } from '../../components/illustrations/landscapes/SeasonLandscape';
 import { LotusMark } from '../../components/illustrations/LotusMark';
 import { TodaysMoon } from '../../components/TodaysMoon';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useAppSelector } from '../../store/hooks';
 import { selectSeason } from '../../store/selectors/calendar';
 import { onDarkColors } from '../../theme/colors';
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 export function WelcomeHero(): ReactElement {
   const season = useAppSelector(selectSeason);
   const { topInset, horizontalPadding } = useScreenLayout();
-  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShort = useIsShortWindow();
   const landHeight = isShort ? 92 : 150;
   const glowHeight = isShort ? 15 : 100;
 

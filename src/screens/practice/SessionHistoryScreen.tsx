@@ -60,7 +60,7 @@ export function SessionHistoryScreen({
 
   return (
     <StackScreen title="Past sessions">
-      {contentStyle => (
+      {scrollProps => (
         <Timeline
           records={records}
           renderRecord={session => (
@@ -70,7 +70,7 @@ export function SessionHistoryScreen({
               canAddNote={journalStatus === 'loaded'}
             />
           )}
-          contentContainerStyle={contentStyle}
+          {...scrollProps}
           ListHeaderComponent={header}
           ListEmptyComponent={status === 'loaded' ? emptyMessage : null}
           ListFooterComponent={

@@ -6,7 +6,7 @@ import { GradientCard } from '../../components/GradientCard';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { Section } from '../../components/Section';
 import { onDarkColors } from '../../theme/colors';
-import { Divider } from './Divider';
+import { Divider } from '../../components/Divider';
 import licences from './licences.json';
 
 export function LicencesScreen(): ReactElement {

@@ -1,11 +1,11 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { formatDuration } from '../../components/player/formatDuration';
 import { SessionComplete } from '../../components/player/SessionComplete';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { isRunActive, type TimerRun } from '../../store/slices/timerSlice';
 import { logFinishedRun } from '../../store/thunks/timer';
 import { endTimer } from '../../store/thunks/timerEngine';
 import { getSoundscapeTitle } from '../../store/audio/timerAudio';
-import { describeDuration } from './describeDuration';
 import { RunningTimer } from './RunningTimer';
 import { TimerBackground } from './TimerBackground';
 import { useIsAppVisible } from './useIsAppVisible';
@@ -46,7 +46,7 @@ export function TimerScreen(): ReactElement | null {
       title="Timer"
       message="Let your eyes open slowly, and take one more breath before you move."
       facts={[
-        describeDuration(session.durationSec),
+        formatDuration(session.durationSec),
         getSoundscapeTitle(soundscapeId),
       ]}
       session={session}

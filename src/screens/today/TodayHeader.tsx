@@ -9,7 +9,6 @@ import { Chip } from '../../components/Chip';
 import { IconButton } from '../../components/IconButton';
 import { SEASON_ICONS } from '../../components/seasonIcons';
 import { TodaysMoon } from '../../components/TodaysMoon';
-import { WrapRow } from '../../components/WrapRow';
 import { formatLocalDate } from '../../domain/format';
 import { getMoonPhase } from '../../domain/moon';
 import { getTimeOfDay } from '../../domain/timeOfDay';
@@ -19,7 +18,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectSeason } from '../../store/selectors/calendar';
 import { onDarkColors } from '../../theme/colors';
 
-/** The longest greeting, and the two chips, fit this width on one line. */
+/** The longest greeting fits this width on one line. */
 const MIN_TEXT_WIDTH = 236;
 const MAX_MOON_SIZE = 96;
 
@@ -62,7 +61,7 @@ export function TodayHeader(): ReactElement {
           >
             {getGreeting(hour)}
           </AppText>
-          <WrapRow>
+          <View style={styles.chips}>
             <Chip
               label={getSeasonName(season)}
               icon={SEASON_ICONS[season]}
@@ -73,7 +72,7 @@ export function TodayHeader(): ReactElement {
               icon={IconMoon}
               tone="onDark"
             />
-          </WrapRow>
+          </View>
         </View>
         <View style={styles.moon}>
           <TodaysMoon
@@ -90,5 +89,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   greetingRow: { flexDirection: 'row', marginTop: -4, pointerEvents: 'none' },
   texts: { flex: 1, gap: 8 },
-  moon: { marginBottom: -26 },
+  // The margin lets both chips share a line on a narrow phone, under the moon's glow.
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginRight: -24 },
+  moon: { marginTop: 6, marginBottom: -32 },
 });

@@ -51,9 +51,9 @@ export function TodayScreen({
         <QuizBanner message="For now your picks come from all three doshas. The quiz makes them yours." />
       )}
       <RitualSection />
+      <JunctionCard />
       <CheckinTodayCard />
       <PicksSection />
-      <JunctionCard />
     </HeroScreen>
   );
 }

@@ -53,14 +53,14 @@ export function CheckinHistoryScreen(): ReactElement {
   }
   return (
     <StackScreen title={TITLE}>
-      {contentStyle => (
+      {scrollProps => (
         <FlatList
           data={records}
           renderItem={renderCheckin}
           ListHeaderComponent={HistoryOverview}
           initialNumToRender={INITIAL_ROW_COUNT}
           windowSize={RENDERED_SCREEN_COUNT}
-          contentContainerStyle={contentStyle}
+          {...scrollProps}
         />
       )}
     </StackScreen>

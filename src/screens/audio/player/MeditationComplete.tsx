@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { getTrackLabel } from '../../../catalog/trackQueries';
 import { GradientFill } from '../../../components/GradientFill';
 import { Scene } from '../../../components/illustrations/scenes/Scene';
+import { formatDuration } from '../../../components/player/formatDuration';
 import { SessionComplete } from '../../../components/player/SessionComplete';
-import { formatMinutes } from '../../../domain/format';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   selectHasSaveFailed,
@@ -31,7 +31,7 @@ export function MeditationComplete({ track, session }: Props): ReactElement {
     <SessionComplete
       title={track.title}
       message="Stay with the quiet for as long as you like."
-      facts={[formatMinutes(playedSec), getTrackLabel(track)]}
+      facts={[formatDuration(Math.round(playedSec)), getTrackLabel(track)]}
       session={session}
       onRetrySave={hasSaveFailed ? () => dispatch(savePlayback()) : undefined}
       background={

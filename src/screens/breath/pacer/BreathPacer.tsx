@@ -102,7 +102,7 @@ export function BreathPacer({
         onClose={closeSheet}
       >
         <CueSwitches {...settingsForm} />
-        <Button label="Done" onPress={closeSheet} />
+        <Button label="Done" variant="highlight" onPress={closeSheet} />
       </BottomSheet>
       <BottomSheet
         isVisible={openSheet === 'steps'}
@@ -111,7 +111,7 @@ export function BreathPacer({
       >
         <NumberedSteps steps={technique.steps} />
         <Cautions cautions={technique.cautions} />
-        <Button label="Done" onPress={closeSheet} />
+        <Button label="Done" variant="highlight" onPress={closeSheet} />
       </BottomSheet>
       <EndSessionSheet run={run} />
     </PlayerScreen>

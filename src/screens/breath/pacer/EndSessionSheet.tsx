@@ -40,6 +40,7 @@ export function EndSessionSheet({ run }: Props): ReactElement {
           : `Your ${formatCount(completedRoundCount, 'complete round')} will be saved.`
       }
       confirmLabel="End session"
+      confirmVariant="highlight"
       cancelLabel="Keep breathing"
       onConfirm={confirmEnd}
       onCancel={cancelEnd}

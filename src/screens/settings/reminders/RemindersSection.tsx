@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsPermissionDenied } from '../../../store/selectors/reminders';
 import { syncReminders } from '../../../store/thunks/reminders';
 import { TIMES_OF_DAY } from '../../../types/ayurveda';
-import { Divider } from '../Divider';
+import { Divider } from '../../../components/Divider';
 import { PermissionNotice } from './PermissionNotice';
 import { ReminderRow } from './ReminderRow';
 
