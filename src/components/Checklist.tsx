@@ -6,10 +6,11 @@ import { AppText } from './AppText';
 import { Card } from './Card';
 import { CheckIndicator } from './CheckIndicator';
 import { Touchable } from './Touchable';
+import { WrapRow } from './WrapRow';
 
 interface Props {
   /** Titles are unique. */
-  items: readonly { title: string; detail: string }[];
+  items: readonly { title: string; quantity: string; detail?: string }[];
 }
 
 /** Items to tick off. The ticks last while the screen is open. */
@@ -20,7 +21,7 @@ export function Checklist({ items }: Props): ReactElement {
   );
   return (
     <Card style={styles.card}>
-      {items.map(({ title, detail }, index) => {
+      {items.map(({ title, quantity, detail }, index) => {
         const isChecked = checkedByTitle[title] ?? false;
         return (
           <Touchable
@@ -38,14 +39,24 @@ export function Checklist({ items }: Props): ReactElement {
           >
             <CheckIndicator isChecked={isChecked} />
             <View style={styles.texts}>
-              <AppText
-                variant="bodyMedium"
-                color={isChecked ? colors.textMuted : undefined}
-                style={isChecked && styles.checkedTitle}
-              >
-                {title}
-              </AppText>
-              <AppText variant="detail">{detail}</AppText>
+              <WrapRow justify="space-between">
+                <AppText
+                  variant="bodyMedium"
+                  color={isChecked ? colors.textMuted : undefined}
+                  style={isChecked && styles.checkedTitle}
+                >
+                  {title}
+                </AppText>
+                <AppText
+                  variant="label"
+                  color={isChecked ? colors.textMuted : colors.primary}
+                >
+                  {quantity}
+                </AppText>
+              </WrapRow>
+              {detail !== undefined && (
+                <AppText variant="caption">{detail}</AppText>
+              )}
             </View>
           </Touchable>
         );

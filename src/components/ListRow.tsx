@@ -14,6 +14,7 @@ export interface ListRowProps {
   icon: IconComponent;
   tone?: ToneName;
   title: string;
+  titleLineLimit?: number;
   detail?: string;
   /** Takes the chevron's position. */
   trailing?: ReactNode;
@@ -26,6 +27,7 @@ export function ListRow({
   icon,
   tone,
   title,
+  titleLineLimit,
   detail,
   trailing,
   onPress,
@@ -38,6 +40,7 @@ export function ListRow({
       <View style={styles.texts}>
         <AppText
           variant="cardTitle"
+          numberOfLines={titleLineLimit}
           color={tone === 'danger' ? colors.danger : undefined}
         >
           {title}

@@ -128,6 +128,12 @@ export const onDarkColors = {
   backdrop: 'rgba(4, 15, 12, 0.6)',
 } as const;
 
+const PLAYER_TONE: Tone = {
+  fill: onDarkColors.accent,
+  tint: onDarkColors.surface,
+  text: onDarkColors.accent,
+};
+
 /** Translucent surfaces and a gold accent, which suit any player's background. */
 export const playerTheme: Theme = {
   ...darkTheme,
@@ -138,17 +144,11 @@ export const playerTheme: Theme = {
     onPrimary: onDarkColors.onHighlight,
     surface: onDarkColors.surface,
     border: onDarkColors.control,
+    controlBorder: darkTheme.colors.textMuted,
     textBody: onDarkColors.textSecondary,
     textMuted: onDarkColors.textSecondary,
   },
-  tones: {
-    ...darkTheme.tones,
-    primary: {
-      fill: onDarkColors.accent,
-      tint: onDarkColors.surface,
-      text: onDarkColors.accent,
-    },
-  },
+  tones: { ...darkTheme.tones, primary: PLAYER_TONE, pitta: PLAYER_TONE },
 };
 
 export const gradients = {

@@ -1,16 +1,14 @@
-import IconClock from '@tabler/icons-react-native/IconClock';
 import IconHourglass from '@tabler/icons-react-native/IconHourglass';
 import IconPlayerPlay from '@tabler/icons-react-native/IconPlayerPlay';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Chip } from '../../components/Chip';
+import { Cautions } from '../../components/Cautions';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { formatDuration } from '../../components/player/formatDuration';
 import { PlayerScreen } from '../../components/player/PlayerScreen';
-import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { SwitchRow } from '../../components/SwitchRow';
 import {
@@ -25,13 +23,11 @@ import {
   acknowledgeCautions,
   beginBreathSession,
 } from '../../store/thunks/breath';
-import { onDarkColors } from '../../theme/colors';
 import type { Technique } from '../../types/content';
 import type { Session } from '../../types/records';
 import { CautionsCheckbox } from './CautionsCheckbox';
 import { CueSwitches } from './CueSwitches';
 import { RoundCurve } from './RoundCurve';
-import { TechniqueCautions } from './TechniqueCautions';
 import type { BreathSettingsForm } from './useBreathSettings';
 
 interface Props {
@@ -96,17 +92,12 @@ export function BreathSetup({
 
   return (
     <PlayerScreen title={technique.title} footer={footer}>
-      <RoundCurve plan={buildBreathPlan(technique, 1, includesHolds)} />
-      <Section
-        title="Rounds"
-        accessory={
-          <Chip
-            label={formatDuration(plan.durationMs / 1000)}
-            icon={IconClock}
-            tone="onDark"
-          />
-        }
-      >
+      <View style={styles.plan}>
+        <AppText variant="screenTitle" align="center">
+          {formatDuration(plan.durationMs / 1000)}
+        </AppText>
+        <RoundCurve plan={buildBreathPlan(technique, 1, includesHolds)} />
+        <AppText variant="overline">Rounds</AppText>
         <SegmentedControl
           label="Rounds"
           options={technique.roundChoices.map(value => ({
@@ -116,8 +107,8 @@ export function BreathSetup({
           selectedValue={roundCount}
           onSelect={changeRoundCount}
         />
-      </Section>
-      <TechniqueCautions technique={technique} />
+      </View>
+      <Cautions cautions={technique.cautions} />
       {needsAcknowledgement && (
         <CautionsCheckbox
           isChecked={hasCheckedCautions}
@@ -141,10 +132,6 @@ export function BreathSetup({
 }
 
 const styles = StyleSheet.create({
-  options: {
-    borderWidth: 0,
-    gap: 6,
-    paddingVertical: 10,
-    backgroundColor: onDarkColors.chip,
-  },
+  plan: { gap: 8 },
+  options: { borderWidth: 0, gap: 6, paddingVertical: 10 },
 });

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: onDarkColors.accent,
-    backgroundColor: onDarkColors.chip,
+    backgroundColor: onDarkColors.surface,
   },
   label: { flex: 1 },
 });

@@ -1,14 +1,16 @@
 import IconBooks from '@tabler/icons-react-native/IconBooks';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { catalog } from '../../catalog';
 import { getItem } from '../../catalog/queries';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
 import { DeferredContent } from '../../components/DeferredContent';
-import { Notice } from '../../components/Notice';
-import { StackScreen } from '../../components/screen/StackScreen';
+import { Divider } from '../../components/Divider';
+import { ResultScreen } from '../../components/screen/ResultScreen';
 import { Section } from '../../components/Section';
 import type { Source } from '../../types/content';
 import type { ScreenProps } from '../../types/routes';
-import { SourceCard } from './SourceCard';
+import { SourceRow } from './SourceRow';
 
 interface SourceGroup {
   title: string;
@@ -46,23 +48,34 @@ export function SourcesScreen({ route }: ScreenProps<'Sources'>): ReactElement {
     ? groupSourcesForHerb(route.params.herbId)
     : groupSourcesByKind(catalog.sources);
   return (
-    <StackScreen title="Sources">
-      <Notice
-        icon={IconBooks}
-        title="Where this comes from"
-        lines={[
-          'Traditional uses are paraphrased from the classical texts, and herb cautions draw on the modern sources. Their authors have no connection with Sandhya, and nothing here is medical advice.',
-        ]}
-      />
+    <ResultScreen
+      title="Sources"
+      overline="Where it comes from"
+      headline="Old and new"
+      summary="Classical texts for the tradition, modern research for the cautions."
+      icon={IconBooks}
+      tone="pitta"
+    >
+      <Card isRaised>
+        <AppText>
+          Traditional uses are paraphrased. These authors have no connection
+          with Sandhya, and nothing here is medical advice.
+        </AppText>
+      </Card>
       <DeferredContent>
         {groups.map(({ title, sources }) => (
           <Section key={title} title={title}>
-            {sources.map(source => (
-              <SourceCard key={source.id} source={source} />
-            ))}
+            <Card>
+              {sources.map((source, index) => (
+                <Fragment key={source.id}>
+                  {index > 0 && <Divider />}
+                  <SourceRow source={source} />
+                </Fragment>
+              ))}
+            </Card>
           </Section>
         ))}
       </DeferredContent>
-    </StackScreen>
+    </ResultScreen>
   );
 }

@@ -30,7 +30,7 @@ export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactElement {
         ? `${ingredient.name}, ${ingredient.preparation}`
         : ingredient.name,
     ),
-    detail: formatQuantity(ingredient),
+    quantity: formatQuantity(ingredient),
   }));
 
   return (

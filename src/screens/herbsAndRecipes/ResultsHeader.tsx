@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
-import { HerbCarousel } from '../../components/HerbCarousel';
+import { ContentCarousel } from '../../components/ContentCarousel';
 import { QuizBanner } from '../../components/QuizBanner';
 import { Section } from '../../components/Section';
 import { WrapRow } from '../../components/WrapRow';
@@ -36,7 +36,7 @@ export const ResultsHeader = memo(
             </AppText>
           }
         >
-          <HerbCarousel herbs={carouselHerbs} />
+          <ContentCarousel items={carouselHerbs} />
         </Section>
         {!hasDosha && (
           <QuizBanner message="Narrow this list to the herbs and dishes that suit your constitution." />

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ContentArtwork } from '../../components/ContentArtwork';
 import { LotusMark } from '../../components/illustrations/LotusMark';
-import { Scene } from '../../components/illustrations/scenes/Scene';
 import { gradients } from '../../theme/colors';
 import { radii } from '../../theme/layout';
 import type { ContentItem } from '../../types/content';
@@ -16,9 +15,8 @@ function renderArtwork(item: ContentItem | undefined): ReactElement {
   switch (item?.type) {
     case 'technique':
     case 'meditation':
-      return <ContentArtwork item={item} />;
     case 'soundscape':
-      return <Scene sceneId={item.id} />;
+      return <ContentArtwork item={item} />;
     default:
       return <LotusMark size={36} />;
   }

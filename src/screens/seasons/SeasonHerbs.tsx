@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ContentCard } from '../../components/ContentCard';
-import { HerbCarousel } from '../../components/HerbCarousel';
+import { ContentCarousel } from '../../components/ContentCarousel';
 import type { Season } from '../../types/ayurveda';
 import { CardGroup } from './CardGroup';
 import { useSeasonItems } from './useSeasonItems';
@@ -23,7 +23,7 @@ export function SeasonHerbs({ season }: Props): ReactElement {
       </CardGroup>
       {otherItems.length > 0 && (
         <CardGroup title="Better for other doshas">
-          <HerbCarousel key={season} herbs={otherItems} />
+          <ContentCarousel key={season} items={otherItems} />
         </CardGroup>
       )}
     </>

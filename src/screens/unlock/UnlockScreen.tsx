@@ -1,33 +1,33 @@
 import { StackActions, useIsFocused } from '@react-navigation/native';
 import IconChartLine from '@tabler/icons-react-native/IconChartLine';
-import IconCheck from '@tabler/icons-react-native/IconCheck';
-import IconInfinity from '@tabler/icons-react-native/IconInfinity';
 import { useEffect, type ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { LinkCard } from '../../components/LinkCard';
-import { ResultScreen } from '../../components/screen/ResultScreen';
+import { CoverScreen } from '../../components/screen/CoverScreen';
 import { showToast } from '../../components/ToastHost';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasCheckins } from '../../store/selectors/checkins';
 import { selectLifetimeUnlocked } from '../../store/selectors/profile';
 import type { ScreenProps } from '../../types/routes';
 import { BenefitList } from './BenefitList';
-import { LockedArtworkStrip } from './LockedArtworkStrip';
+import { findRequestedItem, listCoverItems } from './coverItems';
 import { PurchaseActions } from './PurchaseActions';
 
-const OFFER_HERO = {
-  overline: 'Yours for good',
-  headline: 'All of Sandhya',
-  summary: 'One payment, no subscription.',
-  icon: IconInfinity,
-};
-const UNLOCKED_HERO = {
-  overline: 'Unlocked',
+const UNLOCKED_TEXTS = {
   headline: 'It is all yours',
   summary: 'Thank you. There is nothing more to pay, ever.',
-  icon: IconCheck,
 };
+
+function getOfferTexts(requestedName?: string): typeof UNLOCKED_TEXTS {
+  const terms = 'One payment, no subscription.';
+  return requestedName === undefined
+    ? { headline: 'All of Sandhya', summary: terms }
+    : {
+        headline: `Unlock ${requestedName}`,
+        summary: `It comes with everything below.\n${terms}`,
+      };
+}
 
 export function UnlockScreen({
   navigation,
@@ -37,6 +37,9 @@ export function UnlockScreen({
   const hasCheckins = useAppSelector(selectHasCheckins);
   const isFocused = useIsFocused();
   const destination = route.params?.destination;
+  const requestedItem = destination && findRequestedItem(destination);
+  const requestedName =
+    destination?.name === 'Checkin' ? 'the check-in' : requestedItem?.title;
 
   useEffect(() => {
     if (lifetimeUnlocked && isFocused && destination) {
@@ -48,10 +51,11 @@ export function UnlockScreen({
   }, [lifetimeUnlocked, isFocused, destination, navigation]);
 
   return (
-    <ResultScreen
+    <CoverScreen
       title="Sandhya Lifetime"
-      tone="pitta"
-      {...(lifetimeUnlocked ? UNLOCKED_HERO : OFFER_HERO)}
+      coverItems={listCoverItems(requestedItem)}
+      overlap={44}
+      {...(lifetimeUnlocked ? UNLOCKED_TEXTS : getOfferTexts(requestedName))}
       footer={
         lifetimeUnlocked ? (
           <Button label="Continue" onPress={navigation.goBack} />
@@ -69,11 +73,10 @@ export function UnlockScreen({
           onPress={() => navigation.navigate('CheckinHistory')}
         />
       )}
-      <LockedArtworkStrip />
       <AppText variant="detail" align="center">
         The quiz, ritual, journal, seasons and podcast are always free. Sandhya
         has no ads and no trackers.
       </AppText>
-    </ResultScreen>
+    </CoverScreen>
   );
 }

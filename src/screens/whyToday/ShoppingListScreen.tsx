@@ -1,26 +1,71 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Checklist } from '../../components/Checklist';
+import { ContentCarousel } from '../../components/ContentCarousel';
+import { DeferredContent } from '../../components/DeferredContent';
 import { StackScreen } from '../../components/screen/StackScreen';
+import { Section } from '../../components/Section';
 import { capitalizeText, formatCount } from '../../domain/format';
-import { getShoppingList } from '../../domain/shoppingList';
+import {
+  getShoppingList,
+  type Aisle,
+  type ShoppingItem,
+} from '../../domain/shoppingList';
 import { useAppSelector } from '../../store/hooks';
 import { selectWeekAhead } from '../../store/selectors/picks';
+
+const AISLES: readonly { aisle: Aisle; title: string }[] = [
+  { aisle: 'fresh', title: 'Fresh' },
+  { aisle: 'pantry', title: 'Store cupboard' },
+  { aisle: 'spices', title: 'Spices' },
+];
+
+function describeItem({
+  metricQuantity,
+  cupQuantity,
+  recipeTitles,
+}: ShoppingItem): string {
+  const usage = `For ${recipeTitles.length === 1 ? recipeTitles[0] : `${recipeTitles.length} recipes`}`;
+  return cupQuantity === metricQuantity ? usage : `${usage} · ${cupQuantity}`;
+}
 
 export function ShoppingListScreen(): ReactElement {
   const recipes = [
     ...new Set(useAppSelector(selectWeekAhead).map(day => day.recipe)),
   ];
-  const items = getShoppingList(recipes).map(({ name, uses }) => ({
-    title: capitalizeText(name),
-    detail: uses
-      .map(use => `${use.quantity} for ${use.recipeTitle}`)
-      .join('\n'),
-  }));
+  const items = getShoppingList(recipes);
   return (
     <StackScreen title="Shopping list">
-      <AppText>{`Everything for the ${formatCount(recipes.length, 'recipe')} of the week ahead, each cooked once. Tick off what you have.`}</AppText>
-      <Checklist items={items} />
+      <Section title="This week's dishes">
+        <ContentCarousel items={recipes} />
+        <AppText variant="detail">{`Totals for these ${formatCount(recipes.length, 'recipe')}, each cooked once. Tick off what you have.`}</AppText>
+      </Section>
+      <DeferredContent>
+        {AISLES.map(({ aisle, title }) => {
+          const rows = items
+            .filter(item => item.aisle === aisle)
+            .map(item => ({
+              title: capitalizeText(item.name),
+              quantity: item.metricQuantity,
+              detail: describeItem(item),
+            }));
+          return (
+            rows.length > 0 && (
+              <Section
+                key={aisle}
+                title={title}
+                accessory={
+                  <AppText variant="detail">
+                    {formatCount(rows.length, 'item')}
+                  </AppText>
+                }
+              >
+                <Checklist items={rows} />
+              </Section>
+            )
+          );
+        })}
+      </DeferredContent>
     </StackScreen>
   );
 }

@@ -1,24 +1,33 @@
 import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
-import { StackScreen } from '../../components/screen/StackScreen';
+import { DeferredContent } from '../../components/DeferredContent';
+import { CoverScreen } from '../../components/screen/CoverScreen';
+import { useAppSelector } from '../../store/hooks';
+import { selectDailyPicks } from '../../store/selectors/picks';
 import { ConstitutionSection } from './ConstitutionSection';
+import { FactorsCard } from './FactorsCard';
 import { HourSection } from './HourSection';
 import { MoonSection } from './MoonSection';
 import { SeasonSection } from './SeasonSection';
 import { WeekAheadSection } from './WeekAheadSection';
 
 export function WhyTodayScreen(): ReactElement {
+  const { meditation, recipe, technique } = useAppSelector(selectDailyPicks);
   return (
-    <StackScreen title="Why these today?">
-      <AppText>
-        Your constitution, the season and the moon shape each day's picks. A
-        recent pick rests for a while before it returns.
-      </AppText>
+    <CoverScreen
+      title="Why these today?"
+      coverItems={[meditation, recipe, technique]}
+      headline="Three things chose them"
+      summary="Each pick then rests a while before it returns."
+      overlap={44}
+    >
+      <FactorsCard />
       <ConstitutionSection />
-      <SeasonSection />
-      <MoonSection />
-      <HourSection />
-      <WeekAheadSection />
-    </StackScreen>
+      <DeferredContent>
+        <SeasonSection />
+        <MoonSection />
+        <HourSection />
+        <WeekAheadSection />
+      </DeferredContent>
+    </CoverScreen>
   );
 }

@@ -77,6 +77,7 @@ test('Herbs & Recipes, a herb and its sources', async ({
   await checkScreen('herb');
   await pressButton(page, /^Sources/);
   await expectVisibleText(page, 'Classical texts');
+  await pressButton(page, /^FDA warns/);
   await checkScreen('sources');
 });
 

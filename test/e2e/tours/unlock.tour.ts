@@ -66,4 +66,9 @@ test('a refund while a locked item is open', async ({ page, checkScreen }) => {
 
   await expectVisibleText(page, 'Part of Lifetime');
   await checkScreen('unlock-refunded-item');
+
+  await pressButton(page, 'Go back');
+  await pressButton(page, /Ujjayi/);
+  await expectVisibleText(page, 'Unlock Ujjayi');
+  await checkScreen('unlock-item');
 });

@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { getDoshaName } from '../../../catalog/queries';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
-import { DoshaChip } from '../../../components/DoshaChip';
+import { Cautions } from '../../../components/Cautions';
+import { Chip } from '../../../components/Chip';
+import { DOSHA_ICONS } from '../../../components/doshaIcons';
 import { PlayerScreen } from '../../../components/player/PlayerScreen';
 import { WrapRow } from '../../../components/WrapRow';
 import { useAppSelector } from '../../../store/hooks';
@@ -12,7 +15,6 @@ import { onDarkColors } from '../../../theme/colors';
 import type { Technique } from '../../../types/content';
 import { BreathBackground } from '../BreathBackground';
 import { BreathFlower } from '../BreathFlower';
-import { TechniqueCautions } from '../TechniqueCautions';
 
 interface Props {
   technique: Technique;
@@ -58,12 +60,17 @@ export function TechniqueOverview({
         </AppText>
         <WrapRow justify="center">
           {technique.doshas.map(dosha => (
-            <DoshaChip key={dosha} dosha={dosha} />
+            <Chip
+              key={dosha}
+              label={getDoshaName(dosha)}
+              icon={DOSHA_ICONS[dosha]}
+              tone="onDark"
+            />
           ))}
         </WrapRow>
       </View>
       {/* A beginner tries the technique during the steps, so the cautions precede them. */}
-      {!isTaught && <TechniqueCautions technique={technique} />}
+      {!isTaught && <Cautions cautions={technique.cautions} />}
     </PlayerScreen>
   );
 }

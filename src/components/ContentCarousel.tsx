@@ -3,23 +3,23 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { useContentNavigation } from '../hooks/useContentNavigation';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { spacing } from '../theme/layout';
-import type { Herb } from '../types/content';
+import type { Herb, Recipe } from '../types/content';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { HerbArtwork } from './illustrations/herbs/HerbArtwork';
+import { ContentArtwork } from './ContentArtwork';
 
 interface Props {
-  herbs: readonly Herb[];
+  items: readonly (Herb | Recipe)[];
 }
 
-/** Small herb cards in a row that scrolls to the edges of the screen. */
-export function HerbCarousel({ herbs }: Props): ReactElement {
+/** Small cards in a row that scrolls to the edges of the screen. */
+export function ContentCarousel({ items }: Props): ReactElement {
   const { horizontalPadding } = useScreenLayout();
   const { openContent } = useContentNavigation();
   return (
     <FlatList
       horizontal
-      data={herbs}
+      data={items}
       initialNumToRender={4}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -28,13 +28,21 @@ export function HerbCarousel({ herbs }: Props): ReactElement {
         styles.cards,
         { paddingHorizontal: horizontalPadding },
       ]}
-      renderItem={({ item: herb }) => (
-        <Card onPress={() => openContent(herb)} style={styles.card}>
+      renderItem={({ item }) => (
+        <Card
+          onPress={() => openContent(item)}
+          style={[styles.card, item.type === 'recipe' && styles.recipeCard]}
+        >
           <View style={styles.artwork}>
-            <HerbArtwork herbId={herb.id} />
+            <ContentArtwork item={item} />
           </View>
-          <AppText variant="label" align="center" style={styles.title}>
-            {herb.title}
+          <AppText
+            variant="label"
+            align="center"
+            maxFontSizeMultiplier={1.5}
+            style={styles.title}
+          >
+            {item.title}
           </AppText>
         </Card>
       )}
@@ -46,6 +54,7 @@ const styles = StyleSheet.create({
   list: { flexGrow: 0 },
   cards: { gap: spacing.cardGap },
   card: { minWidth: 98, padding: 0, gap: 0, overflow: 'hidden' },
+  recipeCard: { width: 140 },
   artwork: { height: 88 },
   title: { padding: 8 },
 });

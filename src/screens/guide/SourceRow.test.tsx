@@ -1,11 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { catalog } from '../../catalog';
-import { SourceCard } from './SourceCard';
+import { SourceRow } from './SourceRow';
 
 async function pressGingerLink() {
   const source = catalog.sources.find(({ id }) => id === 'nccih-ginger');
-  render(<SourceCard source={source} />);
+  render(<SourceRow source={source} />);
+  fireEvent.press(screen.getByRole('button', { expanded: false }));
   await act(async () =>
     fireEvent.press(
       screen.getByRole('link', { name: 'Read at nccih.nih.gov: Ginger' }),
@@ -13,7 +14,7 @@ async function pressGingerLink() {
   );
 }
 
-describe('SourceCard', () => {
+describe('SourceRow', () => {
   it("opens the source's URL", async () => {
     await pressGingerLink();
 
