@@ -4,7 +4,7 @@ type PatternPhase = Technique['pattern'][number];
 type StrokeSet = Extract<PatternPhase, { kind: 'strokes' }>;
 type TimedPhase = Exclude<PatternPhase, StrokeSet>;
 
-export type BreathRoute = Extract<PatternPhase, { kind: 'inhale' }>['route'];
+type BreathRoute = Extract<PatternPhase, { kind: 'inhale' }>['route'];
 export type BreathPhaseKind =
   TimedPhase['kind'] | 'strokeExhale' | 'strokeInhale';
 
@@ -31,15 +31,9 @@ export interface BreathPlan {
   durationMs: number;
 }
 
-export interface BreathPosition {
+interface BreathPosition {
   phase: PlannedPhase;
-  phaseIndex: number;
-  /** Elapsed fraction of `phase`, from 0 to 1. */
-  phaseProgress: number;
-  roundNumber: number;
   completedRoundCount: number;
-  strokeNumber: number | null;
-  isComplete: boolean;
 }
 
 type UnscheduledPhase = Omit<
@@ -117,7 +111,7 @@ export function hasHolds(technique: Technique): boolean {
 export function buildBreathPlan(
   technique: Technique,
   roundCount: number,
-  includeHolds: boolean,
+  includesHolds: boolean,
 ): BreathPlan {
   if (!Number.isInteger(roundCount) || roundCount < 1) {
     throw new RangeError(
@@ -125,7 +119,7 @@ export function buildBreathPlan(
     );
   }
   const pattern = technique.pattern.filter(
-    phase => includeHolds || phase.kind !== 'hold',
+    phase => includesHolds || phase.kind !== 'hold',
   );
   // Rests only separate rounds, so that the plan ends on an exhale.
   const lastRoundPattern = pattern.filter(phase => phase.kind !== 'rest');
@@ -154,19 +148,17 @@ export function getRoundEndMs(plan: BreathPlan, roundNumber: number): number {
   return lastPhase ? lastPhase.startMs + lastPhase.durationMs : 0;
 }
 
-/** `elapsedMs` is clamped to the range from 0 to `plan.durationMs`. */
+/** An `elapsedMs` outside the plan gives its first or last phase. */
 export function getBreathPosition(
   plan: BreathPlan,
   elapsedMs: number,
 ): BreathPosition {
-  const clampedMs = Math.min(Math.max(elapsedMs, 0), plan.durationMs);
-  const isComplete = clampedMs === plan.durationMs;
-  const phaseIndex = isComplete
-    ? plan.phases.length - 1
-    : plan.phases.findIndex(
-        ({ startMs, durationMs }) => clampedMs < startMs + durationMs,
+  const isComplete = elapsedMs >= plan.durationMs;
+  const phase = isComplete
+    ? plan.phases.at(-1)
+    : plan.phases.find(
+        ({ startMs, durationMs }) => elapsedMs < startMs + durationMs,
       );
-  const phase = plan.phases[phaseIndex];
   if (!phase) {
     throw new RangeError(`plan has no phase at elapsedMs ${elapsedMs}`);
   }
@@ -174,11 +166,6 @@ export function getBreathPosition(
   const isRoundComplete = isComplete || phase.kind === 'rest';
   return {
     phase,
-    phaseIndex,
-    phaseProgress: (clampedMs - phase.startMs) / phase.durationMs,
-    roundNumber,
     completedRoundCount: isRoundComplete ? roundNumber : roundNumber - 1,
-    strokeNumber: phase.stroke?.number ?? null,
-    isComplete,
   };
 }

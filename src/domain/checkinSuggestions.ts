@@ -1,8 +1,7 @@
 import type { Dosha, Season } from '../types/ayurveda';
 import { SUGGESTION_KINDS, type CheckinDomain } from '../types/checkin';
 import type { CheckinSuggestion } from '../types/content';
-import { getCyclicItem } from './cyclicItem';
-import { getSeededRandom } from './seededRandom';
+import { chooseSeededItem } from './seededRandom';
 
 interface SuggestionRequest {
   suggestions: readonly CheckinSuggestion[];
@@ -62,10 +61,7 @@ export function chooseSuggestions({
       preferDomains(pool, reportedDomains),
       unaddressedDomains,
     );
-    const random = getSeededRandom(`${seed}:${kind}`);
-    choices.push(
-      getCyclicItem(candidates, Math.floor(random * candidates.length)),
-    );
+    choices.push(chooseSeededItem(candidates, `${seed}:${kind}`));
   }
   return choices;
 }

@@ -1,9 +1,9 @@
-import type { DoshaScores, Hemisphere, LocalDate } from '../types/ayurveda';
+import type { DoshaScores, LocalDate } from '../types/ayurveda';
 import type { Profile, VikritiCheckin } from '../types/records';
 import { getUsualLevels } from './checkinRecord';
 import { CHECKIN_INTERVAL_DAYS } from './checkinSchedule';
 import { addCalendarDays } from './localDate';
-import { getSeasonSpan, type SeasonSpan } from './season';
+import { listSeasonSpans, type SeasonSpan } from './season';
 
 /** The part of a timeline that was scored against the current constitution. */
 interface ConstitutionSpan {
@@ -36,21 +36,6 @@ function getConstitutionSpan(
   return levels
     ? { levels, firstDate: firstCheckin.localDate, checkins }
     : null;
-}
-
-function listSeasonSpans(
-  firstDate: LocalDate,
-  lastDate: LocalDate,
-  hemisphere: Hemisphere,
-): SeasonSpan[] {
-  const spans: SeasonSpan[] = [];
-  let localDate = firstDate;
-  while (localDate <= lastDate) {
-    const span = getSeasonSpan(localDate, hemisphere);
-    spans.push(span);
-    localDate = addCalendarDays(span.lastDate, 1);
-  }
-  return spans;
 }
 
 /**

@@ -13,7 +13,7 @@ import { addCalendarDays, countDaysBetween, listDates } from './localDate';
 import { getFavouredEffect, getMoonPhase } from './moon';
 import { getPickPool, type PoolFilter } from './pickPool';
 import { getSeasonSpan } from './season';
-import { getSeededRandom } from './seededRandom';
+import { chooseSeededItem } from './seededRandom';
 
 export type PickType = 'technique' | 'meditation' | 'recipe' | 'wisdom';
 export type PickCriterion = 'dosha' | 'season' | 'timeOfDay' | 'moon';
@@ -27,7 +27,7 @@ export interface PickRequest {
   lifetimeUnlocked: boolean;
 }
 
-export type DailyPicks = { [Type in PickType]: ContentOfType<Type> } & {
+type DailyPicks = { [Type in PickType]: ContentOfType<Type> } & {
   reasons: Record<PickType, PickCriterion[]>;
 };
 
@@ -125,12 +125,8 @@ function chooseItem<Item extends ContentItem>(
       ? []
       : candidates.filter(item => item.effects.includes(effect));
   const finalItems = favouredItems.length > 0 ? favouredItems : candidates;
-  const randomValue = getSeededRandom(`${localDate}:${dosha ?? 'all'}`);
   return {
-    item: getCyclicItem(
-      finalItems,
-      Math.floor(randomValue * finalItems.length),
-    ),
+    item: chooseSeededItem(finalItems, `${localDate}:${dosha ?? 'all'}`),
     isChosenByMoon: finalItems.length < candidates.length,
   };
 }

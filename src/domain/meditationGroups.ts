@@ -1,6 +1,7 @@
 import type { Meditation } from '../types/content';
 import { canAccess } from './access';
 import type { PoolFilter } from './pickPool';
+import { suitsDosha } from './suitability';
 
 interface MeditationGroups {
   /** These suit the dosha and the time of day. */
@@ -26,7 +27,7 @@ export function groupMeditations(
       left.timeOfDay.length - right.timeOfDay.length,
   );
   for (const meditation of sortedMeditations) {
-    if (dosha !== null && !meditation.doshas.includes(dosha)) {
+    if (!suitsDosha(meditation, dosha)) {
       groups.otherDoshas.push(meditation);
     } else if (meditation.timeOfDay.includes(timeOfDay)) {
       groups.suitedNow.push(meditation);

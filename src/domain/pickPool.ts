@@ -1,6 +1,7 @@
 import type { Dosha, Season, TimeOfDay } from '../types/ayurveda';
 import type { ContentItem } from '../types/content';
 import { canAccess } from './access';
+import { suitsDosha } from './suitability';
 
 export interface PoolFilter {
   /** null matches every dosha. */
@@ -18,7 +19,7 @@ export function getPickPool<Item extends ContentItem>(
   const eligibleItems = items.filter(
     item =>
       canAccess(item, lifetimeUnlocked) &&
-      (dosha === null || item.doshas.includes(dosha)) &&
+      suitsDosha(item, dosha) &&
       !(item.type === 'technique' && item.isForceful),
   );
   const seasonItems = eligibleItems.filter(item =>

@@ -19,7 +19,7 @@ export interface SeasonSpan {
 }
 
 /** Ritusandhi: the last week of one season and the first week of the next. */
-export interface SeasonJunction {
+interface SeasonJunction {
   outgoingSeason: Season;
   incomingSeason: Season;
   /** The first date of `incomingSeason`. */
@@ -46,6 +46,22 @@ export function getSeasonSpan(
       SEASON_START_DAY - 1,
     ),
   };
+}
+
+/** Every occurrence of a season that overlaps the period, in date order. */
+export function listSeasonSpans(
+  firstDate: LocalDate,
+  lastDate: LocalDate,
+  hemisphere: Hemisphere,
+): SeasonSpan[] {
+  const spans: SeasonSpan[] = [];
+  let localDate = firstDate;
+  while (localDate <= lastDate) {
+    const span = getSeasonSpan(localDate, hemisphere);
+    spans.push(span);
+    localDate = addCalendarDays(span.lastDate, 1);
+  }
+  return spans;
 }
 
 export function getSeason(

@@ -4,13 +4,10 @@ import {
   type LocalDate,
   type Season,
 } from '../types/ayurveda';
-import {
-  addCalendarDays,
-  countDaysBetween,
-  createLocalDate,
-  parseLocalDate,
-} from './localDate';
-import { getSeasonSpan, type SeasonSpan } from './season';
+import { addCalendarDays, countDaysBetween } from './localDate';
+import { getSeasonSpan, listSeasonSpans, type SeasonSpan } from './season';
+
+const DAYS_PER_YEAR = 365;
 
 /** The occurrence of `season` that contains `localDate`, or else the next one. */
 export function getUpcomingSeasonSpan(
@@ -30,15 +27,10 @@ export function listUpcomingSeasonSpans(
   localDate: LocalDate,
   hemisphere: Hemisphere,
 ): SeasonSpan[] {
-  const { year, month, day } = parseLocalDate(
-    getSeasonSpan(localDate, hemisphere).firstDate,
-  );
-  const monthsPerSeason = 12 / SEASONS.length;
-  return SEASONS.map((_, index) =>
-    getSeasonSpan(
-      createLocalDate(year, month + index * monthsPerSeason, day),
-      hemisphere,
-    ),
+  const lastDate = addCalendarDays(localDate, DAYS_PER_YEAR);
+  return listSeasonSpans(localDate, lastDate, hemisphere).slice(
+    0,
+    SEASONS.length,
   );
 }
 

@@ -18,7 +18,7 @@ export function getRitualDate(localDate: LocalDate, hour: number): LocalDate {
   return hour < MORNING_START_HOUR ? addCalendarDays(localDate, -1) : localDate;
 }
 
-export interface DoshaPeriod {
+interface DoshaPeriod {
   dosha: Dosha;
   startHour: number;
   endHour: number;
