@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-export interface AsyncAction<Args extends unknown[]> {
+interface AsyncAction<Args extends unknown[]> {
   /** Ignored while an earlier call is pending, so a double tap runs once. Never rejects. */
   runAction(...args: Args): Promise<void>;
   isPending: boolean;

@@ -4,7 +4,7 @@ import { sizes, spacing } from '../theme/layout';
 
 const MIN_EDGE_INSET = 12;
 
-export interface ScreenLayout {
+interface ScreenLayout {
   /** On a tablet it grows, which keeps the content at a readable width. */
   horizontalPadding: number;
   contentWidth: number;

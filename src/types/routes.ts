@@ -1,12 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { JournalEntryType } from '../domain/journal';
+import type { EntryTarget } from '../domain/journalDraft';
 import type { Constitution } from '../domain/quiz';
-import type { Dosha, LocalDate, TimeOfDay } from './ayurveda';
-import type { JournalEntry } from './records';
+import type { Dosha, TimeOfDay } from './ayurveda';
 import type { SoundscapeId } from './scene';
 
-export type PracticeSection = 'pranayama' | 'timer' | 'guided';
+type PracticeSection = 'pranayama' | 'timer' | 'guided';
 
 export type TabParamList = {
   /** `moment` names the ritual card that a reminder opened. */
@@ -45,10 +44,7 @@ export type RootStackParamList = {
   Guide: undefined;
   GuideChapter: { chapterId: string };
   Sources: { herbId: string } | undefined;
-  /** An existing entry, or the fields of a new one. */
-  JournalEditor:
-    | { entry: JournalEntry }
-    | { type: JournalEntryType; localDate: LocalDate; sessionId?: string };
+  JournalEditor: EntryTarget;
   Settings: undefined;
   Privacy: undefined;
   About: undefined;

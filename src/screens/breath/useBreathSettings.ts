@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useSaveStatus } from '../../hooks/useSaveStatus';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { saveBreathSettings } from '../../store/thunks/breath';
+import { updateBreathSettings } from '../../store/thunks/breath';
 import type { BreathSettings } from '../../types/records';
 
 export interface BreathSettingsForm {
@@ -9,21 +9,14 @@ export interface BreathSettingsForm {
   hasSaveFailed: boolean;
 }
 
-/** A change applies to the open player at once, even when storing it fails. */
 export function useBreathSettings(): BreathSettingsForm {
   const dispatch = useAppDispatch();
-  const storedSettings = useAppSelector(state => state.breath.settings);
-  const [settings, setSettings] = useState(storedSettings);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
-
-  function changeSettings(changes: Partial<BreathSettings>): void {
-    const nextSettings = { ...settings, ...changes };
-    setSettings(nextSettings);
-    dispatch(saveBreathSettings(nextSettings)).then(
-      () => setHasSaveFailed(false),
-      () => setHasSaveFailed(true),
-    );
-  }
-
-  return { settings, changeSettings, hasSaveFailed };
+  const settings = useAppSelector(state => state.breath.settings);
+  const { hasSaveFailed, observeSave } = useSaveStatus();
+  return {
+    settings,
+    changeSettings: changes =>
+      observeSave(dispatch(updateBreathSettings(changes))),
+    hasSaveFailed,
+  };
 }

@@ -1,9 +1,9 @@
-import { useState } from 'react';
 import {
   findDraft,
   getTargetFields,
   type EntryTarget,
 } from '../../domain/journalDraft';
+import { useSaveStatus } from '../../hooks/useSaveStatus';
 import { useServices } from '../../services/Services';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updateDraft } from '../../store/thunks/drafts';
@@ -27,23 +27,20 @@ interface EntryForm {
 export function useEntryForm(target: EntryTarget): EntryForm {
   const dispatch = useAppDispatch();
   const { clock } = useServices();
-  const [hasDraftFailed, setHasDraftFailed] = useState(false);
+  const { hasSaveFailed, observeSave } = useSaveStatus();
   const draft = useAppSelector(state => findDraft(state.drafts, target));
   const fields = getTargetFields(target);
   const body = draft?.body ?? fields.body;
   const hasChanges = body.trim() !== fields.body.trim();
 
   function changeBody(newBody: string): void {
-    dispatch(updateDraft({ target, body: newBody })).then(
-      () => setHasDraftFailed(false),
-      () => setHasDraftFailed(true),
-    );
+    observeSave(dispatch(updateDraft({ target, body: newBody })));
   }
 
   return {
     body,
     hasChanges,
-    hasDraftFailed: hasDraftFailed && hasChanges,
+    hasDraftFailed: hasSaveFailed && hasChanges,
     changeBody,
     discardChanges: () => changeBody(fields.body),
     saveEntry() {

@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
+import { useSaveStatus } from '../../hooks/useSaveStatus';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { updateTimerSettings } from '../../store/thunks/timerSettings';
 import type { TimerSettings } from '../../types/records';
@@ -9,19 +10,14 @@ interface TimerSettingsForm {
   hasSaveFailed: boolean;
 }
 
-/** Unlike `useAsyncAction`, it accepts a change while the previous one is being written. */
 export function useTimerSettings(): TimerSettingsForm {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(state => state.timer.settings);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const { hasSaveFailed, observeSave } = useSaveStatus();
   const changeSettings = useCallback(
-    (changes: Partial<TimerSettings>) => {
-      dispatch(updateTimerSettings(changes)).then(
-        () => setHasSaveFailed(false),
-        () => setHasSaveFailed(true),
-      );
-    },
-    [dispatch],
+    (changes: Partial<TimerSettings>) =>
+      observeSave(dispatch(updateTimerSettings(changes))),
+    [dispatch, observeSave],
   );
   return { settings, changeSettings, hasSaveFailed };
 }

@@ -1,5 +1,5 @@
 /** Older Android SQLite binds at most 999 variables, and each key is one. */
-export const MAX_BATCH_SIZE = 500;
+const MAX_BATCH_SIZE = 500;
 
 export function splitIntoBatches<Item>(
   items: readonly Item[],

@@ -1,14 +1,11 @@
 import type { JournalDraft } from '../../domain/journalDraft';
 import type { Database } from './database';
-import { KEY_PREFIXES } from './keys';
+import { FIXED_KEYS } from './keys';
 import { draftListSchema } from './schemas/journal';
-
-/** One key, so that launch lists no keys and a save clears its draft in the same write. */
-export const DRAFTS_KEY = `${KEY_PREFIXES.draft}journal`;
 
 /** Omits blank drafts, which would make a saved entry open as if its text were gone. */
 export async function readDrafts(database: Database): Promise<JournalDraft[]> {
-  const drafts = await database.readRecord(DRAFTS_KEY, draftListSchema);
+  const drafts = await database.readRecord(FIXED_KEYS.draft, draftListSchema);
   return drafts?.filter(draft => draft.body.trim() !== '') ?? [];
 }
 

@@ -16,13 +16,14 @@ export const FIXED_KEYS = {
   unfinishedTimerSession: 'unfinishedTimerSession',
   downloads: 'downloads',
   episodePositions: 'episodePositions',
+  /** Holds every draft, so that launch lists no keys and a save clears its draft in the same write. */
+  draft: 'draft:journal',
 } as const;
 
 /** Growing collections: one key per record, in date order. */
 export const KEY_PREFIXES = {
   ritual: 'ritual:',
   journal: 'journal:',
-  draft: 'draft:',
   session: 'session:',
   checkin: 'checkin:',
   invalid: 'invalid:',

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { canAccess, type Lockable } from '../../domain/access';
 import type { Constitution } from '../../domain/quiz';
 import type { Dosha } from '../../types/ayurveda';
 import type { RootState } from '../store';
@@ -13,6 +14,10 @@ export function selectSecondaryDosha(state: RootState): Dosha | null {
 
 export function selectLifetimeUnlocked(state: RootState): boolean {
   return state.profile.lifetimeUnlocked;
+}
+
+export function selectCanAccess(state: RootState, item: Lockable): boolean {
+  return canAccess(item, selectLifetimeUnlocked(state));
 }
 
 /** null until the quiz is saved. */

@@ -1,6 +1,6 @@
 import type { RootState } from '../store';
 
-export type PurchaseState = 'none' | 'pending' | 'unlocked' | 'failed';
+type PurchaseState = 'none' | 'pending' | 'unlocked' | 'failed';
 
 export function selectPurchaseState({
   profile,

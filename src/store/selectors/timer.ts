@@ -1,8 +1,7 @@
 import { getItem } from '../../catalog/queries';
-import { canAccess } from '../../domain/access';
 import type { SoundscapeId } from '../../types/scene';
 import type { RootState } from '../store';
-import { selectLifetimeUnlocked } from './profile';
+import { selectCanAccess } from './profile';
 
 /** The remembered soundscape, or null when a refund has locked it. */
 export function selectSoundscapeId(state: RootState): SoundscapeId | null {
@@ -11,7 +10,5 @@ export function selectSoundscapeId(state: RootState): SoundscapeId | null {
     return null;
   }
   const soundscape = getItem('soundscape', soundscapeId);
-  return canAccess(soundscape, selectLifetimeUnlocked(state))
-    ? soundscapeId
-    : null;
+  return selectCanAccess(state, soundscape) ? soundscapeId : null;
 }

@@ -16,8 +16,11 @@ export const breathSlice = createSlice({
   name: 'breath',
   initialState,
   reducers: {
-    breathSettingsSaved(state, { payload }: PayloadAction<BreathSettings>) {
-      state.settings = payload;
+    breathSettingsChanged(
+      state,
+      { payload }: PayloadAction<Partial<BreathSettings>>,
+    ) {
+      Object.assign(state.settings, payload);
     },
     techniqueProgressSaved(
       state,
@@ -33,5 +36,5 @@ export const breathSlice = createSlice({
     }),
 });
 
-export const { breathSettingsSaved, techniqueProgressSaved } =
+export const { breathSettingsChanged, techniqueProgressSaved } =
   breathSlice.actions;

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { launchRecordsLoaded } from '../actions';
 
-export type LaunchStatus = 'loading' | 'ready' | 'readFailed' | 'newerSchema';
+type LaunchStatus = 'loading' | 'ready' | 'readFailed' | 'newerSchema';
 
 const initialState: { status: LaunchStatus } = { status: 'loading' };
 

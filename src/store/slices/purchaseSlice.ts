@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** Why the last Buy or Restore did not unlock. */
-export type PurchaseOutcome =
+type PurchaseOutcome =
   | 'awaitingApproval'
   | 'cancelled'
   | 'refused'

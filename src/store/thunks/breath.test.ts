@@ -7,7 +7,7 @@ import {
   acknowledgeCautions,
   beginBreathSession,
   completeTeaching,
-  saveBreathSettings,
+  updateBreathSettings,
 } from './breath';
 
 const dirga = getItem('technique', 'dirga');
@@ -93,7 +93,7 @@ describe('beginBreathSession', () => {
   });
 });
 
-describe('saveBreathSettings', () => {
+describe('updateBreathSettings', () => {
   it('restores the settings at the next launch', async () => {
     const settings = {
       includesHolds: true,
@@ -102,7 +102,7 @@ describe('saveBreathSettings', () => {
       roundCountsByTechniqueId: { dirga: 25 },
     };
     const { store, services } = await launchStore();
-    await store.dispatch(saveBreathSettings(settings));
+    await store.dispatch(updateBreathSettings(settings));
 
     const { store: nextStore } = await launchStore(undefined, services);
 

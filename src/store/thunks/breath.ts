@@ -10,19 +10,23 @@ import {
   selectTechniqueProgress,
 } from '../selectors/breath';
 import {
-  breathSettingsSaved,
+  breathSettingsChanged,
   techniqueProgressSaved,
 } from '../slices/breathSlice';
 import type { AppThunk } from '../store';
 import { createSession } from './sessions';
 import { stopAllAudio } from './stopAllAudio';
 
-export function saveBreathSettings(settings: BreathSettings): AppThunk {
-  return (dispatch, _getState, { database }) =>
-    database.runExclusive(async ({ writeRecords }) => {
-      await writeRecords({ [FIXED_KEYS.breathSettings]: settings });
-      dispatch(breathSettingsSaved(settings));
-    });
+/** Applies `changes` before the write, so that the player stays usable when storage fails. */
+export function updateBreathSettings(
+  changes: Partial<BreathSettings>,
+): AppThunk {
+  return (dispatch, getState, { database }) => {
+    dispatch(breathSettingsChanged(changes));
+    return database.runExclusive(({ writeRecords }) =>
+      writeRecords({ [FIXED_KEYS.breathSettings]: getState().breath.settings }),
+    );
+  };
 }
 
 /** Sets `field` to the current time, unless it is already set. */

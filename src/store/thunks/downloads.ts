@@ -1,12 +1,11 @@
 import { getTrack } from '../../catalog/trackQueries';
-import { canAccess } from '../../domain/access';
 import type { Track } from '../../types/content';
 import type { Download } from '../../types/records';
 import { downloadFile, throwIfAborted } from '../audio/downloadFile';
 import { getDownloadQueue } from '../audio/downloadQueue';
 import { FIXED_KEYS } from '../persistence/keys';
 import { selectDownload, selectDownloads } from '../selectors/downloads';
-import { selectLifetimeUnlocked } from '../selectors/profile';
+import { selectCanAccess } from '../selectors/profile';
 import {
   allDownloadsRemoved,
   bytesReceived,
@@ -64,7 +63,7 @@ export function downloadTrack(track: Track): AppThunk {
     const status = selectDownload(getState(), track.id)?.status;
     if (
       (status !== undefined && status !== 'failed') ||
-      !canAccess(track, selectLifetimeUnlocked(getState()))
+      !selectCanAccess(getState(), track)
     ) {
       return;
     }

@@ -1,5 +1,6 @@
 import { getTargetFields, type JournalDraft } from '../../domain/journalDraft';
-import { DRAFTS_KEY, getStorableDrafts } from '../persistence/drafts';
+import { getStorableDrafts } from '../persistence/drafts';
+import { FIXED_KEYS } from '../persistence/keys';
 import { draftChanged, draftRemoved } from '../slices/draftsSlice';
 import type { AppThunk } from '../store';
 
@@ -17,10 +18,10 @@ export function updateDraft(draft: JournalDraft): AppThunk {
     return database.runExclusive(async ({ writeRecords }) => {
       const { drafts } = getState();
       const storableDrafts = getStorableDrafts(drafts);
-      await writeRecords({ [DRAFTS_KEY]: storableDrafts });
+      await writeRecords({ [FIXED_KEYS.draft]: storableDrafts });
       if (storableDrafts.length < drafts.length) {
         throw new RangeError(
-          `Only ${storableDrafts.length} of ${drafts.length} drafts fit in ${DRAFTS_KEY}`,
+          `Only ${storableDrafts.length} of ${drafts.length} drafts fit in ${FIXED_KEYS.draft}`,
         );
       }
     });

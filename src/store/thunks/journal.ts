@@ -6,8 +6,8 @@ import { cacheSearchTexts } from '../../domain/journalSearch';
 import type { Clock } from '../../services/Clock';
 import type { LocalDate } from '../../types/ayurveda';
 import type { JournalEntry } from '../../types/records';
-import { DRAFTS_KEY, getStorableDrafts } from '../persistence/drafts';
-import { getJournalKey, KEY_PREFIXES } from '../persistence/keys';
+import { getStorableDrafts } from '../persistence/drafts';
+import { FIXED_KEYS, getJournalKey, KEY_PREFIXES } from '../persistence/keys';
 import {
   linkEntry,
   readRitual,
@@ -76,7 +76,7 @@ export function saveJournalEntry(editedEntry: JournalEntry): AppThunk {
       await writeRecords({
         ...(ritual && toRitualRecord(ritual)),
         [getJournalKey(entry)]: entry,
-        [DRAFTS_KEY]: getStorableDrafts(
+        [FIXED_KEYS.draft]: getStorableDrafts(
           omitDraft(getState().drafts, draftTarget),
         ),
       });
@@ -102,7 +102,7 @@ export function deleteJournalEntry(entry: JournalEntry): AppThunk {
       await writeRecords({
         ...(isRitualIntention &&
           toRitualRecord({ ...ritual, intention: { ...entry, body: '' } })),
-        [DRAFTS_KEY]: getStorableDrafts(
+        [FIXED_KEYS.draft]: getStorableDrafts(
           omitDraft(getState().drafts, { entry }),
         ),
       });

@@ -1,7 +1,6 @@
-import { canAccess } from '../../domain/access';
 import { clampPositionSec } from '../../domain/listening';
 import { selectPlayback } from '../selectors/playback';
-import { selectLifetimeUnlocked } from '../selectors/profile';
+import { selectCanAccess } from '../selectors/profile';
 import { playbackChanged, trackStopped } from '../slices/playbackSlice';
 import type { AppThunk } from '../store';
 import { savePlayback } from './playbackProgress';
@@ -85,7 +84,7 @@ export function stopTrack(): AppThunk<void> {
 export function stopLockedTrack(): AppThunk<void> {
   return (dispatch, getState) => {
     const track = selectPlayback(getState())?.track;
-    if (track && !canAccess(track, selectLifetimeUnlocked(getState()))) {
+    if (track && !selectCanAccess(getState(), track)) {
       dispatch(stopTrack());
     }
   };

@@ -1,11 +1,10 @@
-import { canAccess } from '../../domain/access';
 import { isAtEnd } from '../../domain/listening';
 import type { Track } from '../../types/content';
 import {
   selectEpisodePositionSec,
   selectPlaybackStatus,
 } from '../selectors/playback';
-import { selectLifetimeUnlocked } from '../selectors/profile';
+import { selectCanAccess } from '../selectors/profile';
 import { trackOpened } from '../slices/playbackSlice';
 import type { AppThunk } from '../store';
 import { resumeTrack } from './playback';
@@ -18,7 +17,7 @@ export function startTrack(track: Track): AppThunk<void> {
     const status = selectPlaybackStatus(getState(), track.id);
     if (
       (status !== null && status !== 'ended') ||
-      !canAccess(track, selectLifetimeUnlocked(getState()))
+      !selectCanAccess(getState(), track)
     ) {
       return;
     }
