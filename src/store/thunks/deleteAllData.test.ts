@@ -1,3 +1,4 @@
+import { setLocalTime } from '../../../test/helpers/createTestServices';
 import { delayMethod } from '../../../test/helpers/delayMethod';
 import { launchStore } from '../../../test/helpers/launchStore';
 import { listDeviceData } from '../../../test/helpers/listDeviceData';
@@ -129,6 +130,19 @@ describe('deleteAllData with work in flight', () => {
       expect(listDeviceData(services)).toEqual([]);
     },
   );
+
+  it('reports no failed read when the ritual date changes meanwhile', async () => {
+    const { store, services } = await launchWithData();
+    delayMethod(services.storage, 'clear', 5000);
+    store.dispatch(deleteAllData());
+    await jest.advanceTimersByTimeAsync(2000);
+
+    setLocalTime(services, '2026-12-22T04:00');
+    store.dispatch(syncWithDevice());
+    await jest.advanceTimersByTimeAsync(SETTLE_MS);
+
+    expect(store.getState().launch.status).toBe('loading');
+  });
 
   it('leaves nothing of a partial and a queued download', async () => {
     const { store, services } = await launchWithData();

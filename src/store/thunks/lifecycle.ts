@@ -45,7 +45,10 @@ export function refreshCalendar(): AppThunk {
         dispatch(ritualDateChanged(await readRitual(database, ritualDate)));
       })
       .catch(() => {
-        dispatch(launchFailed('readFailed'));
+        // "Delete all my data" aborts the read and resets the status to 'loading'.
+        if (getState().launch.status === 'ready') {
+          dispatch(launchFailed('readFailed'));
+        }
       });
   };
 }
