@@ -31,7 +31,9 @@ export function useEntryForm(target: EntryTarget): EntryForm {
   const draft = useAppSelector(state => findDraft(state.drafts, target));
   const fields = getTargetFields(target);
   const body = draft?.body ?? fields.body;
-  const hasChanges = body.trim() !== fields.body.trim();
+  // Whitespace added to a saved entry is a draft too, so leaving must offer to discard it.
+  const hasChanges =
+    'entry' in target ? body !== fields.body : body.trim() !== '';
 
   function changeBody(newBody: string): void {
     observeSave(dispatch(updateDraft({ target, body: newBody })));
