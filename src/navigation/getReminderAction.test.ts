@@ -1,4 +1,5 @@
 import { createProfile } from '../../dev/scenarios/profile';
+import { createEntry } from '../../test/helpers/journalEntries';
 import { launchStore } from '../../test/helpers/launchStore';
 import { createJournalEntry, saveJournalEntry } from '../store/thunks/journal';
 import { getReminderAction } from './getReminderAction';
@@ -20,17 +21,17 @@ describe('getReminderAction', () => {
   });
 
   it.each([
-    'BreathPlayer',
-    'CheckinQuestions',
-    'JournalEditor',
-    'Quiz',
-    'QuizResult',
-    'Timer',
-  ])('opens the intention without closing %s', async name => {
+    { name: 'BreathPlayer' },
+    { name: 'CheckinQuestions' },
+    { name: 'JournalEditor', params: NEW_REFLECTION },
+    { name: 'Quiz' },
+    { name: 'QuizResult' },
+    { name: 'Timer' },
+  ])('opens the intention without closing $name', async route => {
     const { store } = await launchAt();
 
     expect(
-      getReminderAction('morning', store.getState(), [TABS, { name }]),
+      getReminderAction('morning', store.getState(), [TABS, route]),
     ).toEqual({
       type: 'PUSH',
       payload: {
@@ -63,6 +64,15 @@ describe('getReminderAction', () => {
   it('opens nothing when the moment is already on top', async () => {
     const { store } = await launchAt();
     const routes = [TABS, { name: 'JournalEditor', params: NEW_REFLECTION }];
+
+    expect(getReminderAction('night', store.getState(), routes)).toBeNull();
+  });
+
+  it('opens no second editor for a reflection opened from the journal', async () => {
+    const { store } = await launchAt();
+    const entry = createEntry({ type: 'reflection' });
+    await store.dispatch(saveJournalEntry(entry));
+    const routes = [TABS, { name: 'JournalEditor', params: { entry } }];
 
     expect(getReminderAction('night', store.getState(), routes)).toBeNull();
   });

@@ -1,5 +1,6 @@
 import { StackActions, type StackActionType } from '@react-navigation/native';
 import { shallowEqual } from 'react-redux';
+import { getDraftId, type EntryTarget } from '../domain/journalDraft';
 import { selectDailyPicks } from '../store/selectors/picks';
 import type { RootState } from '../store/store';
 import type { TimeOfDay } from '../types/ayurveda';
@@ -35,6 +36,16 @@ function getDestination(moment: TimeOfDay, state: RootState): Destination {
   };
 }
 
+function isSameRoute(route: OpenRoute, destination: Destination): boolean {
+  if (route.name !== destination.name) {
+    return false;
+  }
+  // The journal and the ritual hold different objects for one entry.
+  return destination.name === 'JournalEditor'
+    ? getDraftId(route.params as EntryTarget) === getDraftId(destination.params)
+    : shallowEqual(route.params, destination.params);
+}
+
 /**
  * The navigation action for a tapped reminder, or null when there is nothing to
  * open. `routes` is the root stack. Returning to Today would close a protected
@@ -54,11 +65,15 @@ export function getReminderAction(
   if (moment === 'morning' && !hasProtectedRoute) {
     return StackActions.popTo('Tabs', { screen: 'Today', params: { moment } });
   }
-  const { name, params } = getDestination(moment, state);
+  const destination = getDestination(moment, state);
   const topRoute = routes.at(-1);
-  if (topRoute?.name === name && shallowEqual(topRoute.params, params)) {
+  if (topRoute && isSameRoute(topRoute, destination)) {
     return null;
   }
+  // A track player starts its track whenever it regains focus.
+  if (topRoute?.name === 'TrackPlayer') {
+    return StackActions.replace(destination.name, destination.params);
+  }
   // `navigate` would replace the params of an open editor or breath player.
-  return StackActions.push(name, params);
+  return StackActions.push(destination.name, destination.params);
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { breathCueAssets } from '../../../assets/audio';
@@ -34,9 +35,11 @@ export function useBreathCues(
   { playsSounds, playsHaptics }: BreathSettings,
 ): void {
   const { audioPlayer, haptics } = useServices();
+  const isFocused = useIsFocused();
 
   useEffect(() => {
-    if (!playsSounds) {
+    // A reminder can open a second player, which loads and releases the same channels.
+    if (!playsSounds || !isFocused) {
       return undefined;
     }
     for (const [soundName, source] of Object.entries(breathCueAssets)) {
@@ -51,7 +54,7 @@ export function useBreathCues(
     }
     return () =>
       CHANNEL_IDS.forEach(channelId => audioPlayer.release(channelId));
-  }, [audioPlayer, playsSounds, pauseSession]);
+  }, [audioPlayer, playsSounds, isFocused, pauseSession]);
 
   const playCue = useEffectEvent(
     ({ kind, label, instruction, stroke }: PlannedPhase) => {
