@@ -10,7 +10,7 @@ import { useAppNavigation } from './useAppNavigation';
 /** A wisdom line has no screen of its own. */
 export type OpenableItem = Exclude<ContentItem, Wisdom>;
 
-function getContentDestination(item: OpenableItem): Destination {
+export function getContentDestination(item: OpenableItem): Destination {
   switch (item.type) {
     case 'technique':
       return { name: 'BreathPlayer', params: { techniqueId: item.id } };
