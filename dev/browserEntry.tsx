@@ -25,8 +25,8 @@ async function createPage(): Promise<ReactElement> {
   );
   window.previewServices = services;
   applyClockSetting(services, settings);
-  applyDeviceSettings(services, settings);
   await seedScenario(settings.scenario, services);
+  applyDeviceSettings(services, settings);
   return (
     <App
       services={services}

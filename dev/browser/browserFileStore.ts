@@ -1,4 +1,4 @@
-export interface BrowserFileStore {
+interface BrowserFileStore {
   readFile(filePath: string): Promise<Blob | null>;
   writeFile(filePath: string, content: Blob): Promise<void>;
   deleteFile(filePath: string): Promise<void>;

@@ -15,12 +15,14 @@ import { createBrowserAudioFiles } from './browserAudioFiles';
 import { createBrowserAudioPlayer } from './browserAudioPlayer';
 import { createBrowserFileSharing } from './browserFileSharing';
 import { BrowserTimePicker } from './BrowserTimePicker';
+import { createFaultyStorage, type FaultyStorage } from './faultyStorage';
 
 export interface BrowserServices extends Services {
   billing: FakeBilling;
   clock: AdjustableClock;
   network: FakeNetwork;
   reminderScheduler: FakeReminderScheduler;
+  storage: FaultyStorage;
 }
 
 declare global {
@@ -46,7 +48,7 @@ export function createBrowserServices(
     network,
     reminderScheduler: createFakeReminderScheduler(),
     screenWakeLock: createFakeScreenWakeLock(),
-    storage: createAsyncStorage(storageName),
+    storage: createFaultyStorage(createAsyncStorage(storageName)),
     TimePicker: BrowserTimePicker,
   };
 }

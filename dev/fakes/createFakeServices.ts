@@ -21,8 +21,7 @@ import { createFakeStorage, type FakeStorage } from './fakeStorage';
 import { FakeTimePicker } from './FakeTimePicker';
 import { createZonedClock, type ZonedClock } from './zonedClock';
 
-export interface FakeServices
-  extends FakeAudioFiles, Pick<Services, 'TimePicker'> {
+interface FakeServices extends FakeAudioFiles, Pick<Services, 'TimePicker'> {
   audioPlayer: FakeAudioPlayer;
   backgroundTimer: FakeBackgroundTimer;
   billing: FakeBilling;

@@ -5,7 +5,7 @@ import type {
 } from '../../src/services/AudioPlayer';
 import type { FakeNetwork } from './fakeNetwork';
 
-export interface FakeAudioChannel extends AudioChannelOptions {
+interface FakeAudioChannel extends AudioChannelOptions {
   isLoaded: boolean;
   isPlaying: boolean;
   volume: number;

@@ -11,7 +11,7 @@ export const STORE_OUTCOMES = [
   'refused',
   'unreachable',
 ] as const;
-export type StoreOutcome = (typeof STORE_OUTCOMES)[number];
+type StoreOutcome = (typeof STORE_OUTCOMES)[number];
 
 export const SLOW_REPLY_MS = 4000;
 const purchaseToken = 'fake-purchase-token';

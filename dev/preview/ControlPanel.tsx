@@ -1,12 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { TIMES_OF_DAY } from '../../src/types/ayurveda';
-import { STORE_OUTCOMES } from '../fakes/fakeBilling';
-import { NETWORK_CONDITIONS } from '../fakes/fakeNetwork';
-import { SCENARIO_NAMES } from '../scenarios/scenarios';
+import { OPTION_LABELS, type SelectSettingName } from './optionLabels';
 import {
   applyClockSetting,
   applyDeviceSettings,
-  NOTIFICATION_ANSWERS,
   readPreviewSettings,
   type PreviewSettings,
 } from './previewSettings';
@@ -45,62 +42,75 @@ export function ControlPanel({ phoneWindow }: Props): ReactElement {
     phoneWindow.document.dispatchEvent(new Event('visibilitychange'));
   }
 
+  function changeClock(input: HTMLInputElement): void {
+    // Typing the year 2027 first reports the years 2, 20 and 202.
+    if (input.validity.valid) {
+      changeSetting('now', input.value);
+    }
+  }
+
   function reinstallApp(): void {
     resetScenario(settings.scenario);
     window.location.reload();
   }
 
+  function renderSelect(name: SelectSettingName, label: string): ReactElement {
+    return (
+      <SelectField
+        label={label}
+        options={OPTION_LABELS[name]}
+        value={settings[name]}
+        onChange={value => changeSetting(name, value)}
+      />
+    );
+  }
+
   return (
     <aside className="control-panel">
-      <h1>Sandhya preview</h1>
-      <SelectField
-        label="Scenario"
-        options={SCENARIO_NAMES}
-        value={settings.scenario}
-        onChange={value => changeSetting('scenario', value)}
-      />
-      <label>
-        Date and time
-        <input
-          type="datetime-local"
-          max="9999-12-31T23:59"
-          value={settings.now ?? ''}
-          onChange={event => changeSetting('now', event.target.value)}
-        />
-      </label>
-      <SelectField
-        label="Network"
-        options={NETWORK_CONDITIONS}
-        value={settings.network}
-        onChange={value => changeSetting('network', value)}
-      />
-      <SelectField
-        label="Store outcome"
-        options={STORE_OUTCOMES}
-        value={settings.store}
-        onChange={value => changeSetting('store', value)}
-      />
-      <SelectField
-        label="Notification permission"
-        options={NOTIFICATION_ANSWERS}
-        value={settings.notifications}
-        onChange={value => changeSetting('notifications', value)}
-      />
+      <header>
+        <h1>Sandhya preview</h1>
+        <p>The store and reminders are simulated.</p>
+      </header>
       <fieldset>
-        <legend>Store events</legend>
+        <legend>Data</legend>
+        {renderSelect('scenario', 'Scenario')}
+        <button onClick={reinstallApp}>Reset this scenario</button>
+      </fieldset>
+      <fieldset>
+        <legend>Device</legend>
+        <label>
+          <span>
+            Date and time
+            <small>Empty means now</small>
+          </span>
+          <input
+            type="datetime-local"
+            min="1970-01-01T00:00"
+            max="9999-12-31T23:59"
+            defaultValue={settings.now}
+            onChange={event => changeClock(event.target)}
+          />
+        </label>
+        {renderSelect('network', 'Network')}
+        {renderSelect('storage', 'Storage')}
+      </fieldset>
+      <fieldset>
+        <legend>Store</legend>
+        {renderSelect('store', 'Outcome')}
         <button
           onClick={() => phoneWindow.previewServices.billing.approvePurchase()}
         >
-          Approve
+          Approve purchase
         </button>
         <button
           onClick={() => phoneWindow.previewServices.billing.refundPurchase()}
         >
-          Refund
+          Refund purchase
         </button>
       </fieldset>
       <fieldset>
-        <legend>Tap a reminder</legend>
+        <legend>Reminders</legend>
+        {renderSelect('notifications', 'Permission')}
         {TIMES_OF_DAY.map(moment => (
           <button
             key={moment}
@@ -110,11 +120,10 @@ export function ControlPanel({ phoneWindow }: Props): ReactElement {
               )
             }
           >
-            {moment}
+            Tap {moment}
           </button>
         ))}
       </fieldset>
-      <button onClick={reinstallApp}>Reset this scenario</button>
     </aside>
   );
 }

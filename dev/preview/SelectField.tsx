@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 
 interface Props {
   label: string;
-  options: readonly string[];
+  /** The label of each option, by value. */
+  options: Record<string, string>;
   value: string;
   onChange(value: string): void;
 }
@@ -17,8 +18,10 @@ export function SelectField({
     <label>
       {label}
       <select value={value} onChange={event => onChange(event.target.value)}>
-        {options.map(option => (
-          <option key={option}>{option}</option>
+        {Object.entries(options).map(([optionValue, optionLabel]) => (
+          <option key={optionValue} value={optionValue}>
+            {optionLabel}
+          </option>
         ))}
       </select>
     </label>

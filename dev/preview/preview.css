@@ -31,15 +31,26 @@ body,
 }
 
 .preview-page {
+  --accent: light-dark(#0d614e, #7fd1b9);
+  --accent-tint: light-dark(#e8f3ef, #1b352d);
+  --bezel: light-dark(#101815, #33423c);
+  --border: light-dark(#d5dfdb, #2e3f39);
+  --surface: light-dark(#fdfdfb, #14211d);
+  --text-muted: light-dark(#5b6b7f, #9db0a9);
+
   display: flex;
   flex: 1;
   align-items: safe center;
-  justify-content: center;
-  gap: 48px;
+  justify-content: safe center;
+  gap: 56px;
   padding: 16px;
   overflow: auto;
-  background: #dde3df;
-  color: #0f172a;
+  background: linear-gradient(
+    light-dark(#d3e4dd, #08130f),
+    light-dark(#f4e9d6, #1d1c14)
+  );
+  color: light-dark(#0f172a, #edf3f0);
+  color-scheme: light dark;
   font:
     13px Poppins-Regular,
     sans-serif;
@@ -48,8 +59,10 @@ body,
 .phone {
   position: relative;
   flex: none;
-  border: 10px solid #101815;
-  border-radius: 54px;
+  padding: 10px;
+  border-radius: 34px;
+  background: var(--bezel);
+  box-shadow: 0 24px 60px #06201940;
 }
 
 .phone iframe {
@@ -57,29 +70,56 @@ body,
   width: 390px;
   height: clamp(568px, 100vh - 52px, 844px);
   border: 0;
-  border-radius: 43px;
-  background: #fff;
+  border-radius: 24px;
 }
 
-.phone::before {
-  position: absolute;
-  top: -1px;
-  left: 50%;
-  width: 130px;
-  height: 20px;
-  border-radius: 0 0 16px 16px;
-  background: #101815;
-  content: '';
-  translate: -50%;
+/* From this height the frame is 800px tall, and PhoneInsetsProvider reports a notch. */
+@media (min-height: 852px) {
+  .phone {
+    border-radius: 54px;
+  }
+
+  .phone iframe {
+    border-radius: 44px;
+  }
+
+  .phone::before {
+    position: absolute;
+    top: 9px;
+    left: 50%;
+    width: 150px;
+    height: 30px;
+    border-radius: 0 0 20px 20px;
+    background: var(--bezel);
+    content: '';
+    translate: -50%;
+  }
 }
 
 .control-panel {
   display: grid;
-  gap: 14px;
-  width: 260px;
-  padding: 20px;
-  border-radius: 20px;
-  background: #fff;
+  flex: none;
+  gap: 16px;
+  width: 340px;
+  padding: 22px;
+  border-radius: 24px;
+  background: var(--surface);
+  box-shadow: 0 12px 40px #0620191f;
+}
+
+.control-panel header {
+  padding-left: 56px;
+}
+
+.control-panel header::before {
+  float: left;
+  width: 44px;
+  height: 44px;
+  margin-left: -56px;
+  border-radius: 11px;
+  background: url('../../ios/Sandhya/Images.xcassets/AppIcon.appiconset/icon-60@2x.png')
+    center / cover;
+  content: '';
 }
 
 .control-panel h1 {
@@ -89,31 +129,60 @@ body,
     sans-serif;
 }
 
-.control-panel label {
-  display: grid;
-  gap: 4px;
+.control-panel :is(p, small) {
+  display: block;
+  margin: 0;
+  color: var(--text-muted);
 }
 
 .control-panel fieldset {
   display: flex;
-  gap: 6px;
+  flex-wrap: wrap;
+  gap: 8px;
   margin: 0;
-  padding: 4px 0 0;
+  padding: 8px 0 0;
   border: 0;
+  border-top: 1px solid var(--border);
+}
+
+.control-panel legend {
+  padding: 0 10px 0 0;
+  color: var(--accent);
+  font-family: Poppins-SemiBold, sans-serif;
+}
+
+.control-panel label {
+  display: grid;
+  grid-template-columns: 1fr 216px;
+  align-items: center;
+  width: 100%;
 }
 
 .control-panel :is(select, input, button) {
-  flex: 1;
-  padding: 8px 10px;
-  border: 1px solid #cdd8d4;
+  box-sizing: border-box;
+  min-width: 0;
+  height: 36px;
+  padding: 0 8px;
+  border: 1px solid var(--border);
   border-radius: 10px;
-  background: #fdfdfb;
+  background: var(--surface);
   color: inherit;
   font: inherit;
 }
 
 .control-panel button {
-  background: #e8f3ef;
-  color: #0d614e;
+  flex: 1;
+  border-color: transparent;
+  background: var(--accent-tint);
+  color: var(--accent);
+  font-family: Poppins-Medium, sans-serif;
   cursor: pointer;
+}
+
+.control-panel :is(select, input, button):hover {
+  border-color: var(--accent);
+}
+
+.control-panel button:active {
+  opacity: 0.7;
 }
