@@ -2,11 +2,16 @@ import { defineConfig } from '@playwright/test';
 import { findChromiumPath } from './scripts/findChromiumPath';
 
 const port = Number(process.env.PREVIEW_PORT ?? 4173);
+const ROUTE_COVERAGE_SPEC = 'routeCoverage.spec.ts';
 const VITE_CONFIG = '--config dev/vite.config.mts --logLevel warn';
 
 export default defineConfig({
   testDir: 'test/e2e',
-  testMatch: '*.{spec,tour}.ts',
+  projects: [
+    { name: 'tours', testMatch: '*.tour.ts' },
+    { name: 'specs', testMatch: '*.spec.ts', testIgnore: ROUTE_COVERAGE_SPEC },
+    { name: 'routes', testMatch: ROUTE_COVERAGE_SPEC, dependencies: ['tours'] },
+  ],
   outputDir: 'build/playwright',
   fullyParallel: true,
   workers: 2,

@@ -5,6 +5,7 @@ import testConfig from '../../playwright.config';
 export default defineConfig<{ screenshotDirectory: string }>({
   ...testConfig,
   testDir: '../../test/e2e/tours',
+  projects: [{ testMatch: '*.tour.ts' }],
   outputDir: '../../build/playwright',
   timeout: 600_000,
   use: { ...testConfig.use, screenshotDirectory: 'build/screenshots' },

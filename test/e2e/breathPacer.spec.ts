@@ -9,8 +9,12 @@ import {
 
 test.use({ viewport: { width: 320, height: 568 } });
 
-/** Begins a free technique and moves the running clock `skippedMs` forward. */
-async function beginTechnique(page, techniqueId, skippedMs) {
+const STEP_COUNT = 20;
+const STEP_MS = 100;
+
+/** Begins a free technique. The page's timers and frames then run only when the test advances them. */
+async function beginTechnique(page, techniqueId) {
+  await page.clock.install({ time: '2026-12-21T07:40Z' });
   await openApp(page, { scenario: 'free' });
   await openTab(page, 'Practice');
   await pressButton(page, new RegExp(techniqueId, 'i'));
@@ -18,43 +22,54 @@ async function beginTechnique(page, techniqueId, skippedMs) {
   if (techniqueId === 'kapalabhati') {
     await page.getByRole('checkbox').click();
   }
+  await page.clock.pauseAt('2026-12-21T07:50Z');
   await pressButton(page, 'Begin');
   await expectVisibleText(page, 'Round 1');
-  await page.evaluate(offsetMs => {
-    const { clock } = window.previewServices;
-    clock.setNowMs(clock.getNowMs() + offsetMs);
-  }, skippedMs);
 }
 
-/** The number of distinct values that each animated property takes over 20 frames. */
-function countAnimatedValues(page) {
-  return page.evaluate(async () => {
-    const petalStyle = getComputedStyle(
+function advanceToPhase(page, caption) {
+  return expect(async () => {
+    await page.clock.fastForward(500);
+    expect(
+      await page.getByText(caption).filter({ visible: true }).count(),
+    ).toBeGreaterThan(0);
+  }).toPass({ intervals: [0] });
+}
+
+function readAnimatedValues(page) {
+  return page.evaluate(() => {
+    const { transform, opacity } = getComputedStyle(
       document.querySelector('[data-testid=petal-layer]'),
     );
-    const arcStyle = getComputedStyle(
+    const { strokeDashoffset } = getComputedStyle(
       document.querySelector('circle[stroke-dashoffset]'),
     );
-    const transforms = new Set();
-    const opacities = new Set();
-    const arcOffsets = new Set();
-    for (let frameIndex = 0; frameIndex < 20; frameIndex++) {
-      await new Promise(requestAnimationFrame);
-      transforms.add(petalStyle.transform);
-      opacities.add(petalStyle.opacity);
-      arcOffsets.add(arcStyle.strokeDashoffset);
-    }
-    return {
-      transformCount: transforms.size,
-      opacityCount: opacities.size,
-      arcOffsetCount: arcOffsets.size,
-    };
+    return { transform, opacity, strokeDashoffset };
   });
 }
 
+/** The number of distinct values that each animated property takes in 20 steps of the clock. */
+async function countAnimatedValues(page) {
+  const transforms = new Set();
+  const opacities = new Set();
+  const arcOffsets = new Set();
+  for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
+    await page.clock.fastForward(STEP_MS);
+    const values = await readAnimatedValues(page);
+    transforms.add(values.transform);
+    opacities.add(values.opacity);
+    arcOffsets.add(values.strokeDashoffset);
+  }
+  return {
+    transformCount: transforms.size,
+    opacityCount: opacities.size,
+    arcOffsetCount: arcOffsets.size,
+  };
+}
+
 test('the petals and the ring move from frame to frame', async ({ page }) => {
-  await beginTechnique(page, 'bhramari', 2000);
-  await expectVisibleText(page, 'Inhale');
+  await beginTechnique(page, 'bhramari');
+  await advanceToPhase(page, 'Inhale');
 
   const { transformCount, arcOffsetCount } = await countAnimatedValues(page);
 
@@ -63,8 +78,8 @@ test('the petals and the ring move from frame to frame', async ({ page }) => {
 });
 
 test('a pause stops all motion', async ({ page }) => {
-  await beginTechnique(page, 'bhramari', 2000);
-  await expectVisibleText(page, 'Inhale');
+  await beginTechnique(page, 'bhramari');
+  await advanceToPhase(page, 'Inhale');
 
   await pressButton(page, 'Pause');
 
@@ -75,8 +90,8 @@ test('a pause stops all motion', async ({ page }) => {
 
 test('with Reduce Motion the petals fade without moving', async ({ page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });
-  await beginTechnique(page, 'bhramari', 2000);
-  await expectVisibleText(page, 'Inhale');
+  await beginTechnique(page, 'bhramari');
+  await advanceToPhase(page, 'Inhale');
 
   const { transformCount, opacityCount } = await countAnimatedValues(page);
 
@@ -95,21 +110,23 @@ test('Kapalabhati strokes cause at most 3 React commits a second', async ({
       onCommitFiberRoot: () => window.commitCount++,
     };
   });
-  await beginTechnique(page, 'kapalabhati', 6000);
-  await expectVisibleText(page, 'Sharp exhales');
+  await beginTechnique(page, 'kapalabhati');
+  await advanceToPhase(page, 'Sharp exhales');
 
-  const commitCount = await page.evaluate(async () => {
+  await page.evaluate(() => {
     window.commitCount = 0;
-    await new Promise(resolve => setTimeout(resolve, 2000));
-    return window.commitCount;
   });
+  for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
+    await page.clock.fastForward(STEP_MS);
+  }
+  const commitCount = await page.evaluate(() => window.commitCount);
 
   expect(commitCount).toBeGreaterThan(0);
   expect(commitCount).toBeLessThanOrEqual(6);
 });
 
 test('the pacer fits 320x568 without scrolling', async ({ page }) => {
-  await beginTechnique(page, 'bhramari', 0);
+  await beginTechnique(page, 'bhramari');
 
   const overflowHeight = await page
     .getByText('Round 1 of 10')

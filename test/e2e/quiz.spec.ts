@@ -1,12 +1,16 @@
 import { listAnswerTitles } from '../helpers/quizAnswers';
 import { answerQuestions } from './helpers/answerQuestions';
 import { test } from './helpers/fixtures';
-import { expectVisibleText, pressButton } from './helpers/interactions';
+import {
+  expectVisibleText,
+  openApp,
+  pressButton,
+} from './helpers/interactions';
 
 test('Acceptance check 1: the quiz result survives a reload', async ({
   page,
 }) => {
-  await page.goto('/');
+  await openApp(page);
   await pressButton(page, 'Take the quiz');
   await answerQuestions(page, listAnswerTitles({ pitta: 10, vata: 5 }));
   await pressButton(page, 'Save');

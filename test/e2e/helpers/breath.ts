@@ -9,12 +9,3 @@ export async function completeTeaching(page, techniqueId) {
   }
   await pressButton(page, "I'm ready");
 }
-
-/** Moves the app's clock forward and stops it there. Timers and animations keep running. */
-export function advanceFrozenClock(page, durationMs) {
-  return page.evaluate(offsetMs => {
-    const { clock } = window.previewServices;
-    const nowMs = clock.getNowMs() + offsetMs;
-    clock.getNowMs = () => nowMs;
-  }, durationMs);
-}

@@ -1,6 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as baseTest, expect } from '@playwright/test';
 import { captureVariants } from '../../../scripts/screenshots/captureVariants';
+import { listSeriousViolations } from './accessibility';
+import { recordAuditedRoute } from './auditedRoutes';
 
 const OWN_PATH_PATTERN = /^\/($|assets\/|media\/)/;
 
@@ -16,19 +17,17 @@ function isOwnRequest(request, baseURL) {
   );
 }
 
-async function expectNoSeriousViolation(page, stateName) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    // A phone scrolls by touch, so its scroll views take no keyboard focus.
-    .disableRules('scrollable-region-focusable')
-    .analyze();
-  const seriousViolations = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) =>
-      nodes.map(node => `${id}: ${node.html} ${node.failureSummary}`),
-    );
-  expect.soft(seriousViolations, stateName).toEqual([]);
+function waitForTransitions(page) {
+  return page.evaluate(() =>
+    Promise.allSettled(
+      document
+        .getAnimations()
+        .filter(
+          animation => animation.effect.getComputedTiming().endTime < 1000,
+        )
+        .map(animation => animation.finished),
+    ),
+  );
 }
 
 export const test = baseTest.extend({
@@ -63,18 +62,10 @@ export const test = baseTest.extend({
   /** Marks a screen state: the tests audit its accessibility, `npm run screenshots` captures it. */
   checkScreen: async ({ page, screenshotDirectory }, provideFixture) => {
     await provideFixture(async stateName => {
-      await page.evaluate(() =>
-        Promise.allSettled(
-          document
-            .getAnimations()
-            .filter(
-              animation => animation.effect.getComputedTiming().endTime < 1000,
-            )
-            .map(animation => animation.finished),
-        ),
-      );
+      await waitForTransitions(page);
       if (screenshotDirectory === null) {
-        await expectNoSeriousViolation(page, stateName);
+        expect.soft(await listSeriousViolations(page), stateName).toEqual([]);
+        await recordAuditedRoute(page);
       } else {
         await captureVariants(page, screenshotDirectory, stateName);
       }

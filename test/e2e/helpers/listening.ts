@@ -1,9 +1,3 @@
-export function setNetworkCondition(page, condition) {
-  return page.evaluate(value => {
-    window.previewServices.network.condition = value;
-  }, condition);
-}
-
 /** Taps the seek bar at `fraction` of its width. */
 export async function seekToFraction(page, fraction) {
   const seekBar = page.getByRole('slider', { name: 'Position' });

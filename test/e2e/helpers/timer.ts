@@ -1,14 +1,10 @@
+import { freezeClock } from './device';
 import { openApp, openTab, pressControl } from './interactions';
 
+/** Also freezes the clock. */
 export async function openTimerSetup(page, settings) {
   await openApp(page, settings);
+  await freezeClock(page);
   await openTab(page, 'Practice');
   await pressControl(page, 'radio', 'Timer');
-}
-
-export function skipClockForward(page, durationSec) {
-  return page.evaluate(durationMs => {
-    const { clock } = window.previewServices;
-    clock.setNowMs(clock.getNowMs() + durationMs);
-  }, durationSec * 1000);
 }

@@ -1,4 +1,9 @@
-import { advanceFrozenClock, completeTeaching } from '../helpers/breath';
+import { completeTeaching } from '../helpers/breath';
+import {
+  advanceFrozenClock,
+  configureService,
+  freezeClock,
+} from '../helpers/device';
 import { test } from '../helpers/fixtures';
 import {
   expectVisibleText,
@@ -9,7 +14,7 @@ import {
 
 test('Learning and practising Nadi Shodhana', async ({ page, checkScreen }) => {
   await openApp(page, { scenario: 'free' });
-  await advanceFrozenClock(page, 0);
+  await freezeClock(page);
   await openTab(page, 'Practice');
   await checkScreen('breath-list');
 
@@ -54,7 +59,7 @@ test('The cautions and strokes of Kapalabhati', async ({
   checkScreen,
 }) => {
   await openApp(page, { scenario: 'free' });
-  await advanceFrozenClock(page, 0);
+  await freezeClock(page);
   await openTab(page, 'Practice');
   await pressButton(page, /Kapalabhati/);
   await completeTeaching(page, 'kapalabhati');
@@ -68,10 +73,7 @@ test('The cautions and strokes of Kapalabhati', async ({
   await expectVisibleText(page, 'Sharp exhales');
   await checkScreen('breath-strokes');
 
-  await page.evaluate(() => {
-    window.previewServices.storage.setMany = () =>
-      Promise.reject(new Error('Storage is full'));
-  });
+  await configureService(page, 'storage', { condition: 'writesFail' });
   await advanceFrozenClock(page, 61_000);
   await expectVisibleText(page, 'Try again');
   await checkScreen('breath-save-failed');

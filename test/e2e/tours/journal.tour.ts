@@ -1,3 +1,4 @@
+import { configureService } from '../helpers/device';
 import { expect, test } from '../helpers/fixtures';
 import {
   expectVisibleText,
@@ -9,13 +10,6 @@ import {
 
 function fillField(page, name, text) {
   return page.getByRole('textbox', { name }).fill(text);
-}
-
-function failStorageMethod(page, methodName) {
-  return page.evaluate(name => {
-    window.previewServices.storage[name] = () =>
-      Promise.reject(new Error(`${name} failed`));
-  }, methodName);
 }
 
 async function importFile(page, file) {
@@ -57,7 +51,7 @@ test('The ritual and the editor', async ({ page, checkScreen }) => {
   await expectVisibleText(page, 'Continue your draft');
   await checkScreen('journal-ritual-draft');
   await pressButton(page, /^Continue your draft/);
-  await failStorageMethod(page, 'setMany');
+  await configureService(page, 'storage', { condition: 'writesFail' });
   await pressButton(page, 'Save');
   await expectVisibleText(page, "That didn't save");
   await checkScreen('journal-editor-failed');
@@ -138,7 +132,7 @@ test('Eight weeks of entries and sessions', async ({ page, checkScreen }) => {
 
   await page.reload();
   await page.getByRole('heading').first().waitFor();
-  await failStorageMethod(page, 'getAllKeys');
+  await configureService(page, 'storage', { condition: 'readsFail' });
   await openTab(page, 'Journal');
   await expectVisibleText(page, 'Try again');
   await checkScreen('journal-load-failed');

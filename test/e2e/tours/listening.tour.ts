@@ -1,3 +1,4 @@
+import { configureService } from '../helpers/device';
 import { test } from '../helpers/fixtures';
 import {
   expectVisibleText,
@@ -6,7 +7,7 @@ import {
   pressButton,
   pressControl,
 } from '../helpers/interactions';
-import { seekToFraction, setNetworkCondition } from '../helpers/listening';
+import { seekToFraction } from '../helpers/listening';
 
 async function openGuidedList(page, settings) {
   await openApp(page, settings);
@@ -66,7 +67,7 @@ test('The podcast and its downloads', async ({ page, checkScreen }) => {
   await checkScreen('listening-download-failed');
   await pressButton(page, 'Go back');
 
-  await setNetworkCondition(page, 'online');
+  await configureService(page, 'network', { condition: 'online' });
   await pressButton(page, /Episode 1/);
   await pressButton(page, 'Download');
   await pressButton(page, 'Downloaded');
@@ -76,7 +77,7 @@ test('The podcast and its downloads', async ({ page, checkScreen }) => {
   await pressButton(page, 'Forward 15 seconds');
   await checkScreen('listening-episode-ended');
 
-  await setNetworkCondition(page, 'slow');
+  await configureService(page, 'network', { condition: 'slow' });
   await pressButton(page, 'Next episode');
   await seekToFraction(page, 0.4);
   await pressButton(page, 'Download');

@@ -1,3 +1,4 @@
+import { configureService } from '../helpers/device';
 import { expect, test } from '../helpers/fixtures';
 import {
   expectVisibleText,
@@ -5,12 +6,6 @@ import {
   pressButton,
   pressControl,
 } from '../helpers/interactions';
-
-function configureScheduler(page, settings) {
-  return page.evaluate(values => {
-    Object.assign(window.previewServices.reminderScheduler, values);
-  }, settings);
-}
 
 test('Settings and reminders', async ({ page, checkScreen }) => {
   await openApp(page, { scenario: 'free', notifications: 'denied' });
@@ -28,7 +23,7 @@ test('Settings and reminders', async ({ page, checkScreen }) => {
   await expect(page.getByLabel('Night reflection time')).toHaveValue('21:00');
   await checkScreen('settings-reminders-on');
 
-  await configureScheduler(page, { failsScheduling: true });
+  await configureService(page, 'reminderScheduler', { failsScheduling: true });
   await pressControl(page, 'switch', /Night reflection/);
   await page
     .getByRole('button', { name: 'Try again' })
@@ -50,12 +45,12 @@ test('Deleting all data', async ({ page, checkScreen }) => {
   await pressButton(page, 'Delete all my data');
   await checkScreen('settings-delete');
 
-  await configureScheduler(page, { failsScheduling: true });
+  await configureService(page, 'reminderScheduler', { failsScheduling: true });
   await pressButton(page, 'Delete everything');
   await expectVisibleText(page, "Deleting didn't finish");
   await checkScreen('settings-delete-failed');
 
-  await configureScheduler(page, { failsScheduling: false });
+  await configureService(page, 'reminderScheduler', { failsScheduling: false });
   await pressButton(page.getByRole('dialog'), 'Try again');
   await expectVisibleText(page, 'Three quiet moments a day');
   await checkScreen('settings-deleted');

@@ -1,10 +1,11 @@
+import { advanceFrozenClock, configureService } from '../helpers/device';
 import { test } from '../helpers/fixtures';
 import {
   expectVisibleText,
   pressButton,
   pressControl,
 } from '../helpers/interactions';
-import { openTimerSetup, skipClockForward } from '../helpers/timer';
+import { openTimerSetup } from '../helpers/timer';
 
 test('A timer with a soundscape and bells', async ({ page, checkScreen }) => {
   await openTimerSetup(page, { scenario: 'free' });
@@ -16,8 +17,8 @@ test('A timer with a soundscape and bells', async ({ page, checkScreen }) => {
   await checkScreen('timer-setup-preview');
 
   await pressButton(page, 'Start');
-  await skipClockForward(page, 440);
-  await expectVisibleText(page, /^12:/);
+  await advanceFrozenClock(page, 440_000);
+  await expectVisibleText(page, '12:40');
   await checkScreen('timer-running');
 
   await pressButton(page, 'Pause');
@@ -45,17 +46,14 @@ test('The longest timer, and a failed save', async ({ page, checkScreen }) => {
   await checkScreen('timer-setup-longest');
   await pressButton(page, 'Start');
   await expectVisibleText(page, 'of 120 minutes');
-  await skipClockForward(page, 1830);
-  await expectVisibleText(page, /^1:29:/);
+  await advanceFrozenClock(page, 1_830_000);
+  await expectVisibleText(page, '1:29:30');
   await checkScreen('timer-longest');
 
   await pressButton(page, 'Hide the time');
   await checkScreen('timer-time-hidden');
 
-  await page.evaluate(() => {
-    window.previewServices.storage.setMany = () =>
-      Promise.reject(new Error('The storage is full'));
-  });
+  await configureService(page, 'storage', { condition: 'writesFail' });
   await pressButton(page, 'End');
   await pressButton(page, 'End session');
   await expectVisibleText(page, "That didn't save");

@@ -1,3 +1,4 @@
+import { configureService } from '../helpers/device';
 import { test } from '../helpers/fixtures';
 import {
   expectVisibleText,
@@ -5,12 +6,6 @@ import {
   openTab,
   pressButton,
 } from '../helpers/interactions';
-
-function setStoreOutcome(page, outcome) {
-  return page.evaluate(value => {
-    window.previewServices.billing.outcome = value;
-  }, outcome);
-}
 
 /** The store never answers `methodName`. */
 function stallStore(page, methodName) {
@@ -25,7 +20,7 @@ test('every reply of the store', async ({ page, checkScreen }) => {
   await expectVisibleText(page, "The store didn't answer");
   await checkScreen('unlock-unreachable');
 
-  await setStoreOutcome(page, 'refused');
+  await configureService(page, 'billing', { outcome: 'refused' });
   await pressButton(page, 'Try again');
   await checkScreen('unlock-offer');
   await pressButton(page, 'Buy for $24.99');
@@ -35,7 +30,7 @@ test('every reply of the store', async ({ page, checkScreen }) => {
   await expectVisibleText(page, 'Nothing to restore');
   await checkScreen('unlock-nothing-to-restore');
 
-  await setStoreOutcome(page, 'awaitingApproval');
+  await configureService(page, 'billing', { outcome: 'awaitingApproval' });
   await pressButton(page, 'Buy for $24.99');
   await expectVisibleText(page, 'Waiting for approval');
   await checkScreen('unlock-awaiting-approval');

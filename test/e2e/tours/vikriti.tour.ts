@@ -1,4 +1,5 @@
 import { listCheckinTitles } from '../../helpers/checkinAnswers';
+import { answerQuestions } from '../helpers/answerQuestions';
 import { test } from '../helpers/fixtures';
 import {
   expectVisibleText,
@@ -6,13 +7,6 @@ import {
   pressButton,
   pressControl,
 } from '../helpers/interactions';
-
-async function answerCheckin(page, symptoms) {
-  for (const title of listCheckinTitles(symptoms)) {
-    await page.getByRole('radio', { name: title }).click();
-    await pressButton(page, /^(Next|Review)$/);
-  }
-}
 
 test('a first check-in', async ({ page, checkScreen }) => {
   await openApp(page, { scenario: 'lifetime' });
@@ -29,7 +23,10 @@ test('a first check-in', async ({ page, checkScreen }) => {
   await pressButton(page, 'Go back');
   await checkScreen('vikriti-leave');
   await pressButton(page, 'Keep going');
-  await answerCheckin(page, { sleep: 'pitta', skin: 'vata', mind: 'pitta' });
+  await answerQuestions(
+    page,
+    listCheckinTitles({ sleep: 'pitta', skin: 'vata', mind: 'pitta' }),
+  );
   await checkScreen('vikriti-review');
 
   await pressButton(page, 'Save and see my result');
