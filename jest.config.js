@@ -1,6 +1,6 @@
-const ES_MODULE_PACKAGES = [
-  'react-native[^/]*',
-  '@react-native[^/]*',
+const FLOW_PACKAGES = ['react-native[^/]*', '@react-native[^/]*'];
+const ESBUILD_PACKAGES = [
+  'react-native-(gesture-handler|reanimated|screens|svg|toast-message|worklets)',
   '@react-navigation',
   'uuid',
   'immer',
@@ -13,14 +13,19 @@ module.exports = {
   roots: ['src', 'dev', 'scripts', 'test'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     './test/helpers/setupJest.ts',
   ],
+  setupFilesAfterEnv: ['./test/helpers/failOnConsole.ts'],
   transform: {
+    [`node_modules/(${ESBUILD_PACKAGES.join('|')})/.+\\.(js|tsx?)$`]:
+      './test/helpers/libraryTransformer.js',
     '\\.m4a$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+    `node_modules/(?!(${[...FLOW_PACKAGES, ...ESBUILD_PACKAGES].join('|')})/)`,
   ],
 };

@@ -1,0 +1,18 @@
+const { createHash } = require('node:crypto');
+const { transformSync, version } = require('esbuild');
+
+/** Compiles a library without Flow types to CommonJS. Babel takes 30 s per worker for the same files. */
+module.exports = {
+  getCacheKey: (source, path) =>
+    createHash('sha1').update(`${version}${path}${source}`).digest('hex'),
+  process: (source, path) => ({
+    code: transformSync(source, {
+      loader: path.endsWith('.ts') ? 'ts' : 'tsx',
+      format: 'cjs',
+      jsx: 'automatic',
+      sourcefile: path,
+      sourcemap: 'inline',
+      tsconfigRaw: { compilerOptions: { useDefineForClassFields: false } },
+    }).code,
+  }),
+};
