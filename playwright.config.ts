@@ -5,6 +5,27 @@ const port = Number(process.env.PREVIEW_PORT ?? 4173);
 const ROUTE_COVERAGE_SPEC = 'routeCoverage.spec.ts';
 const VITE_CONFIG = '--config dev/vite.config.mts --logLevel warn';
 
+// Chromium starts renderers for these in every context, at a second of CPU time per test.
+const ADDRESS_BAR_FEATURES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+];
+// --disable-features replaces Playwright's own list, so this repeats the part that applies.
+const PLAYWRIGHT_DISABLED_FEATURES = [
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'test/e2e',
   projects: [
@@ -23,7 +44,12 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromiumPath() },
+    launchOptions: {
+      executablePath: findChromiumPath(),
+      args: [
+        `--disable-features=${[...ADDRESS_BAR_FEATURES, ...PLAYWRIGHT_DISABLED_FEATURES].join(',')}`,
+      ],
+    },
   },
   webServer: {
     command: `npx vite build ${VITE_CONFIG} && npx vite preview ${VITE_CONFIG} --strictPort --port ${port}`,
