@@ -1,4 +1,6 @@
-const FLOW_PACKAGES = ['react-native[^/]*', '@react-native[^/]*'];
+const { availableParallelism } = require('node:os');
+
+const BABEL_PACKAGES = ['react-native[^/]*', '@react-native[^/]*'];
 const ESBUILD_PACKAGES = [
   'react-native-(gesture-handler|reanimated|screens|svg|toast-message|worklets)',
   '@react-navigation',
@@ -13,8 +15,8 @@ module.exports = {
   roots: ['src', 'dev', 'scripts', 'test'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60000,
-  // The default leaves one core idle, which is half of a two-core machine.
-  maxWorkers: '100%',
+  // The default is one less than the core count, so one worker on two cores.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     './test/helpers/setupJest.ts',
@@ -26,6 +28,6 @@ module.exports = {
     '\\.m4a$': '@react-native/jest-preset/jest/assetFileTransformer.js',
   },
   transformIgnorePatterns: [
-    `node_modules/(?!(${[...FLOW_PACKAGES, ...ESBUILD_PACKAGES].join('|')})/)`,
+    `node_modules/(?!(${[...BABEL_PACKAGES, ...ESBUILD_PACKAGES].join('|')})/)`,
   ],
 };

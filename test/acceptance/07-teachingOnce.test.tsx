@@ -8,6 +8,7 @@ import {
   pressButton,
 } from '../helpers/interactions';
 import { renderApp } from '../helpers/renderApp';
+import { suspendProcess } from '../helpers/suspendProcess';
 
 async function openUntaughtNadiShodhana() {
   await renderApp({ records: { profile: createProfile() } });
@@ -20,7 +21,7 @@ describe('Acceptance check 7: teaching once', () => {
     await openUntaughtNadiShodhana();
     await completeTeaching();
     await pressButton('Begin');
-    jest.setSystemTime(Date.now() + 162_000);
+    suspendProcess(162);
     await advanceClock(1000);
     await pressButton('Done');
 

@@ -9,12 +9,13 @@ import {
 } from '../helpers/interactions';
 import { renderBreathPlayer } from '../helpers/renderBreathPlayer';
 import { getStoredRecord, listStoredRecords } from '../helpers/storedRecords';
+import { suspendProcess } from '../helpers/suspendProcess';
 
 const LEAD_IN_SEC = 3;
 
 /** Runs only the last second's tick and animation frames. */
-async function advanceSeconds(secondCount) {
-  jest.setSystemTime(Date.now() + (secondCount - 1) * 1000);
+async function skipSeconds(secondCount) {
+  suspendProcess(secondCount - 1);
   await advanceClock(1000);
 }
 
@@ -36,14 +37,14 @@ async function openSetup(techniqueId = 'sheetali') {
 async function runSheetali(elapsedSec) {
   const services = await openSetup();
   await pressButton('Begin');
-  await advanceSeconds(LEAD_IN_SEC + elapsedSec);
+  await skipSeconds(LEAD_IN_SEC + elapsedSec);
   return services;
 }
 
 async function endSession() {
   await pressButton('End');
   await pressButton('End session');
-  await advanceSeconds(3);
+  await skipSeconds(3);
 }
 
 function listPlayedChannelIds({ audioPlayer }) {
@@ -114,7 +115,7 @@ describe('cues', () => {
     await pressButton('Begin');
 
     for (const phaseSec of [LEAD_IN_SEC, 4, 2]) {
-      await advanceSeconds(phaseSec);
+      await skipSeconds(phaseSec);
     }
 
     expect(listPlayedChannelIds(services)).toEqual([
@@ -137,7 +138,7 @@ describe('cues', () => {
     await pressButton('Begin');
 
     for (const phaseSec of [LEAD_IN_SEC, 4, 1, 1, 1, 1]) {
-      await advanceSeconds(phaseSec);
+      await skipSeconds(phaseSec);
     }
 
     expect(
@@ -155,7 +156,7 @@ describe('cues', () => {
 
     await pressControl('switch', /Sounds/);
     await pressControl('switch', /Haptics/);
-    await advanceSeconds(5);
+    await skipSeconds(5);
 
     expect(listPlayedChannelIds(services)).toEqual([
       'breath:rest',
@@ -267,7 +268,7 @@ describe('ending', () => {
   it('logs the session on a retry after a failed write', async () => {
     const services = await runSheetali(0);
     services.storage.failsWrites = true;
-    await advanceSeconds(10);
+    await skipSeconds(10);
     await endSession();
     services.storage.failsWrites = false;
 

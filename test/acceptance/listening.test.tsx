@@ -11,6 +11,7 @@ import {
 } from '../helpers/interactions';
 import { renderApp } from '../helpers/renderApp';
 import { listStoredRecords } from '../helpers/storedRecords';
+import { suspendProcess } from '../helpers/suspendProcess';
 import { emitTrackEvent, getTrackChannel } from '../helpers/tracks';
 
 function renderLifetimeApp() {
@@ -31,7 +32,7 @@ async function openFirstEpisode() {
 }
 
 async function playToEnd(services) {
-  jest.setSystemTime(Date.now() + 15 * 60_000);
+  suspendProcess(15 * 60);
   await act(() => emitTrackEvent(services, { type: 'ended' }));
 }
 

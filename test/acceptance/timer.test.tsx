@@ -10,11 +10,11 @@ import {
 import { openTimerSetup } from '../helpers/openTimerSetup';
 import { renderApp, restartApp, setAppState } from '../helpers/renderApp';
 import { listStoredRecords } from '../helpers/storedRecords';
+import { suspendProcess } from '../helpers/suspendProcess';
 import {
   createTimerRecords,
   expectResourcesReleased,
   listPlayingChannelIds,
-  suspendProcess,
 } from '../helpers/timer';
 
 async function renderSetup(settings?) {

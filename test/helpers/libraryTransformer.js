@@ -1,7 +1,7 @@
 const { createHash } = require('node:crypto');
 const { transformSync, version } = require('esbuild');
 
-/** Compiles a library without Flow types to CommonJS. Babel takes 30 s per worker for the same files. */
+/** Compiles a library without Flow types to CommonJS, much faster than Babel. The app's own code goes through Babel, as in Metro. */
 module.exports = {
   getCacheKey: (source, path) =>
     createHash('sha1').update(`${version}${path}${source}`).digest('hex'),

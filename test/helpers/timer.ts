@@ -32,11 +32,6 @@ export function advanceSeconds(durationSec) {
   return jest.advanceTimersByTimeAsync(0);
 }
 
-/** Moves the clock without running any timer. */
-export function suspendProcess(durationSec) {
-  jest.setSystemTime(Date.now() + durationSec * 1000);
-}
-
 /** Each bell played, as `[bellName, seconds since the first play call]`. */
 export function listPlayedBells({ audioPlayer: { playCalls } }) {
   return playCalls.flatMap(({ channelId, timestampMs }) =>

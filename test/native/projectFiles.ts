@@ -5,7 +5,7 @@ import { XMLParser } from 'fast-xml-parser';
 const PROJECT_ROOT = join(__dirname, '../..');
 const PNG_COLOR_TYPE_RGBA = 6;
 
-export interface XmlElement {
+interface XmlElement {
   tagName: string;
   attributes: Record<string, string>;
   children: XmlElement[];

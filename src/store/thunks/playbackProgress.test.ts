@@ -1,5 +1,6 @@
 import { launchStore } from '../../../test/helpers/launchStore';
 import { listStoredRecords } from '../../../test/helpers/storedRecords';
+import { suspendProcess } from '../../../test/helpers/suspendProcess';
 import {
   advanceSeconds,
   emitTrackEvent,
@@ -14,11 +15,6 @@ import { TRACK_CHANNEL_ID } from './trackChannel';
 
 function listSessions(services) {
   return listStoredRecords(services, 'session:');
-}
-
-/** The audio continues, but no event or timer tick reaches JavaScript. */
-function suspendJavaScript(durationSec) {
-  jest.setSystemTime(Date.now() + durationSec * 1000);
 }
 
 describe('a guided session', () => {
@@ -61,7 +57,7 @@ describe('a guided session', () => {
     'is logged when "%s" is the first event after a suspension',
     async type => {
       const { services } = await launchAndPlayTrack(MEDITATION, 1);
-      suspendJavaScript(99);
+      suspendProcess(99);
 
       await emitTrackEvent(services, { type });
 

@@ -3,12 +3,12 @@ import {
   getStoredRecord,
   listStoredRecords,
 } from '../../../test/helpers/storedRecords';
+import { suspendProcess } from '../../../test/helpers/suspendProcess';
 import {
   advanceSeconds,
   expectResourcesReleased,
   launchTimer,
   listPlayedBells,
-  suspendProcess,
 } from '../../../test/helpers/timer';
 import { startTimer } from './startTimer';
 import { stopTimer } from './timer';

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { listStoredRecords } from '../../../test/helpers/storedRecords';
+import { suspendProcess } from '../../../test/helpers/suspendProcess';
 import {
   advanceSeconds,
   expectResourcesReleased,
   launchTimer,
   listPlayedBells,
   listPlayingChannelIds,
-  suspendProcess,
 } from '../../../test/helpers/timer';
 import { endTimer, pauseTimer, resumeTimer } from './timerEngine';
 
