@@ -36,12 +36,13 @@ export function FloatingTabBar({
     name: keyof TabParamList,
     icon: IconComponent,
   ): ReactElement {
+    const params = state.routes.find(route => route.name === name)?.params;
     return (
       <TabButton
         label={name}
         icon={icon}
         isSelected={state.routeNames[state.index] === name}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => navigation.navigate(name, params)}
       />
     );
   }

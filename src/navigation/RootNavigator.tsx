@@ -42,6 +42,9 @@ import { useReminderNavigation } from './useReminderNavigation';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+/** From iOS 26 a swipe anywhere closes a screen, which would compete with its slider. */
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const hasCompletedWelcome = useAppSelector(
@@ -72,9 +75,17 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="CheckinHistory" component={CheckinHistoryScreen} />
         <Stack.Screen name="Unlock" component={UnlockScreen} />
         <Stack.Screen name="BreathPlayer" component={BreathPlayerScreen} />
-        <Stack.Screen name="Timer" component={TimerScreen} />
+        <Stack.Screen
+          name="Timer"
+          component={TimerScreen}
+          options={EDGE_SWIPE_ONLY}
+        />
         <Stack.Screen name="SessionHistory" component={SessionHistoryScreen} />
-        <Stack.Screen name="TrackPlayer" component={TrackPlayerScreen} />
+        <Stack.Screen
+          name="TrackPlayer"
+          component={TrackPlayerScreen}
+          options={EDGE_SWIPE_ONLY}
+        />
         <Stack.Screen name="Podcast" component={PodcastScreen} />
         <Stack.Screen name="Downloads" component={DownloadsScreen} />
         <Stack.Screen name="SeasonPractice" component={SeasonPracticeScreen} />
