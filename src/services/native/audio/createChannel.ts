@@ -116,7 +116,8 @@ export function createChannel(options: AudioChannelOptions): Channel {
       }
     },
     handleInterruption() {
-      if (shouldPlay) {
+      // A cue's channel is idle for most of the session that the event must pause.
+      if (shouldPlay || !options.nowPlaying) {
         acceptSystemChange(false);
       }
     },

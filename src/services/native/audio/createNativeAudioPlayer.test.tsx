@@ -125,6 +125,26 @@ describe.each(['ios', 'android'])('on %s', platform => {
     expect(events).toEqual([{ type: 'pausedBySystem' }]);
   });
 
+  it('reports unplugged headphones between two cues', async () => {
+    const { nativePlayer, events } = mountChannel({});
+    nativePlayer.finishLoading();
+
+    nativePlayer.emitEvent('onAudioBecomingNoisy');
+    await deliverEvents();
+
+    expect(events).toContainEqual({ type: 'pausedBySystem' });
+  });
+
+  it('ignores unplugged headphones while a track is paused', async () => {
+    const { audioPlayer, nativePlayer, events } = await playChannel();
+    audioPlayer.pause('main');
+
+    nativePlayer.emitEvent('onAudioBecomingNoisy');
+    await deliverEvents();
+
+    expect(events).toEqual([]);
+  });
+
   it('reports no system event for its own pause, play and seek', async () => {
     const { audioPlayer, events } = await playChannel();
 
