@@ -1,6 +1,8 @@
 const { devDependencies } = require('./package.json');
 
 module.exports = api => ({
+  // Omits the check in every constructor that it was called with `new`.
+  assumptions: { noClassCalls: true },
   presets: [
     [
       'module:@react-native/babel-preset',
