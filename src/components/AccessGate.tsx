@@ -22,7 +22,7 @@ export function AccessGate({ item, children }: Props): ReactElement {
       <StatusMessage
         subject="privacy"
         title="Part of Lifetime"
-        message={`${item.title} opens with the lifetime purchase.`}
+        message="This opens with Sandhya Lifetime."
       >
         <Button
           label="See what Lifetime opens"

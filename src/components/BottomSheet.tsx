@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { onDarkColors } from '../theme/colors';
-import { radii } from '../theme/layout';
+import { radii, sizes } from '../theme/layout';
 import { useTheme } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -22,7 +22,7 @@ export function BottomSheet({
   children,
 }: Props): ReactElement | null {
   const { colors } = useTheme();
-  const { horizontalPadding, bottomInset } = useScreenLayout();
+  const { horizontalPadding, topInset, bottomInset } = useScreenLayout();
   if (!isVisible) {
     return null;
   }
@@ -36,13 +36,18 @@ export function BottomSheet({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={styles.backdrop} onAccessibilityEscape={onClose}>
+      <View
+        // Fabric would flatten this view, and lose VoiceOver's escape gesture.
+        collapsable={false}
+        style={styles.backdrop}
+        onAccessibilityEscape={onClose}
+      >
         <Pressable
           aria-hidden
           accessible={false}
           tabIndex={-1}
           onPress={onClose}
-          style={styles.dismissArea}
+          style={[styles.dismissArea, { minHeight: topInset + sizes.header }]}
         />
         <View style={[styles.sheet, { backgroundColor: colors.sheet }]}>
           <View style={[styles.header, sidePadding]}>
@@ -71,7 +76,7 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: onDarkColors.backdrop },
   dismissArea: {
     flexGrow: 1,
-    minHeight: 80,
+
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

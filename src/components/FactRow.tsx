@@ -14,22 +14,24 @@ interface Props {
 export function FactRow({ facts }: Props): ReactElement {
   const { colors } = useTheme();
   return (
-    <Card style={styles.card}>
-      {facts.map(({ icon, label, value }) => (
-        <View key={label} accessible style={styles.fact}>
-          <Icon icon={icon} color={colors.primary} />
-          <AppText variant="cardTitle" align="center">
-            {value}
-          </AppText>
-          <AppText variant="caption">{label}</AppText>
-        </View>
-      ))}
+    <Card>
+      <View style={styles.row}>
+        {facts.map(({ icon, label, value }) => (
+          <View key={label} accessible style={styles.fact}>
+            <Icon icon={icon} color={colors.primary} />
+            <AppText variant="cardTitle" align="center">
+              {value}
+            </AppText>
+            <AppText variant="caption">{label}</AppText>
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12, columnGap: 6 },
   fact: {
     flexGrow: 1,
     minWidth: '28%',

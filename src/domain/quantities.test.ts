@@ -6,6 +6,7 @@ it.each([
   [['1½ tsp', '¾ tsp'], '2¼ tsp'],
   [['1/3 cup', '1/3 cup'], '2/3 cup'],
   [['3', '8'], '11'],
+  [['480 ml', '1 litre'], '1480 ml'],
 ])('adds %j to "%s"', (quantities, expected) => {
   expect(sumQuantities(quantities)).toBe(expected);
 });

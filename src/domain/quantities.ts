@@ -8,8 +8,7 @@ const FRACTIONS: readonly [text: string, twelfths: number][] = [
   ['¾', 9],
 ];
 const QUANTITY_PATTERN = /^(\d*?)([¼½¾]|[12]\/3|)(?: (.+))?$/;
-const COUNTABLE_UNIT_PATTERN =
-  /(cup|litre|pinch|clove|slice|spear|fruit)(?:e?s)?$/;
+const COUNTABLE_UNIT_PATTERN = /(cup|pinch|clove|slice|spear|fruit)(?:e?s)?$/;
 
 /** Amounts are in twelfths, so that quarters and thirds add up exactly. `unit` is singular. */
 function parseQuantity(quantity: string): { twelfths: number; unit: string } {
@@ -21,10 +20,10 @@ function parseQuantity(quantity: string): { twelfths: number; unit: string } {
       `quantity must start with an amount, received "${quantity}"`,
     );
   }
-  return {
-    twelfths: Number(whole) * 12 + fraction[1],
-    unit: unit.replace(COUNTABLE_UNIT_PATTERN, '$1'),
-  };
+  const twelfths = Number(whole) * 12 + fraction[1];
+  return unit.startsWith('litre')
+    ? { twelfths: twelfths * 1000, unit: 'ml' }
+    : { twelfths, unit: unit.replace(COUNTABLE_UNIT_PATTERN, '$1') };
 }
 
 /** Rounds up to the next of `FRACTIONS`. */

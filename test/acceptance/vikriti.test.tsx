@@ -59,7 +59,7 @@ describe('the review', () => {
     await pressButton(SAVE_LABEL);
 
     expectVisibleText(
-      'In proportion overall, though Vata showed in your digestion.',
+      'In proportion overall, though Vata showed in your answer on digestion.',
     );
   });
 

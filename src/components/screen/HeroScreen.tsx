@@ -101,13 +101,16 @@ export function HeroScreen({
       </View>
       <ScrollView
         ref={scrollRef}
+        // iOS overscroll reveals this colour behind the white title and status bar.
+        style={hasDarkTop && styles.darkHero}
+        contentContainerStyle={[
+          styles.content,
+          { backgroundColor: colors.background },
+        ]}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={event => updateHeader(event.nativeEvent.contentOffset.y)}
       >
-        {backdrop === 'dark' && (
-          <View style={[styles.overscroll, styles.darkHero]} />
-        )}
         <View
           onLayout={event => setHeroHeight(event.nativeEvent.layout.height)}
           style={[
@@ -145,8 +148,7 @@ export function HeroScreen({
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   statusBarScrim: { backgroundColor: onDarkColors.backdrop },
-  // iOS reveals this area behind the white title and status bar.
-  overscroll: { position: 'absolute', top: -1000, height: 1000, width: '100%' },
+  content: { flexGrow: 1 },
   hero: {
     overflow: 'hidden',
     borderBottomLeftRadius: radii.hero,

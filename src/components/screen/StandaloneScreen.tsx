@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useTheme } from '../../theme/useTheme';
 import { ScreenContent } from './ScreenContent';
@@ -10,7 +10,7 @@ interface Props {
 
 /** A screen outside the navigator: launch and recovery. */
 export function StandaloneScreen({ children }: Props): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { topInset, bottomInset } = useScreenLayout();
   return (
     <View
@@ -19,6 +19,7 @@ export function StandaloneScreen({ children }: Props): ReactElement {
         { paddingTop: topInset, backgroundColor: colors.background },
       ]}
     >
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <ScreenContent bottomClearance={bottomInset}>{children}</ScreenContent>
     </View>
   );

@@ -12,7 +12,7 @@ interface Props {
   plan: BreathPlan;
 }
 
-const HEIGHT = 64;
+const HEIGHT = 52;
 const STROKE_WIDTH = 2;
 
 function createCurvePath(

@@ -52,7 +52,7 @@ export function SourcesScreen({ route }: ScreenProps<'Sources'>): ReactElement {
       title="Sources"
       overline="Where it comes from"
       headline="Old and new"
-      summary="Classical texts for the tradition, modern research for the cautions."
+      summary="Classical texts for the tradition, research for many herb cautions."
       icon={IconBooks}
       tone="pitta"
     >

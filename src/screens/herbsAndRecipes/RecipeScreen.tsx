@@ -48,7 +48,7 @@ export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactElement {
           facts={[
             {
               icon: IconClock,
-              label: 'Total time',
+              label: 'Prep and cook',
               value: formatMinutes(recipe.durationSec),
             },
             {
@@ -82,7 +82,7 @@ export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactElement {
           <NumberedSteps steps={recipe.steps} />
         </Section>
         <Section title="Why it suits">
-          <AppText>{`In Ayurveda's terms this dish is ${formatList(recipe.tastes)}.`}</AppText>
+          <AppText>{`Of the six tastes, this dish is ${formatList(recipe.tastes)}.${recipe.tastes.includes('sweet') ? ' In Ayurveda, sweet includes grains, milk and ghee.' : ''}`}</AppText>
           <Card>
             {recipe.doshaNotes.map(({ dosha, text }) => (
               <ListRow

@@ -21,7 +21,7 @@ export const ResultsHeader = memo(
     }
     if (carouselHerbs.length === 0) {
       return (
-        <AppText variant="detail" aria-live="polite">
+        <AppText variant="detail" accessibilityLiveRegion="polite">
           {formatCount(rows.length, 'result')}
         </AppText>
       );

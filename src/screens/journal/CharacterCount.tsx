@@ -34,7 +34,7 @@ export function CharacterCount({ type, body }: Props): ReactElement | null {
     <AppText
       variant="label"
       role="alert"
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       color={colors.danger}
     >
       {`${formatInteger(length - maxLength)} over the limit of ${formatInteger(maxLength)} characters. Nothing was cut. Shorten it to save.`}

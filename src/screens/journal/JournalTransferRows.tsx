@@ -46,7 +46,7 @@ export function JournalTransferRows(): ReactElement {
       <ListRow
         icon={IconFileExport}
         title="Export journal"
-        detail="Save every entry as a JSON file"
+        detail="Save every entry in one file"
         trailing={exporting.isPending ? spinner : undefined}
         onPress={exporting.runAction}
       />

@@ -18,6 +18,7 @@ import {
   rankDoshas,
   type Constitution,
 } from '../../domain/quiz';
+import { getConstitutionName } from './getConstitutionName';
 
 interface Props {
   title: string;
@@ -33,7 +34,8 @@ export function ConstitutionView({
   children,
 }: Props): ReactElement {
   const { primaryDosha, secondaryDosha, quizScores } = constitution;
-  const text = catalog.constitutionTexts[getConstitutionId(constitution)];
+  const constitutionId = getConstitutionId(constitution);
+  const text = catalog.constitutionTexts[constitutionId];
   const percentages = getPercentages(constitution);
   const orderedDoshas = [
     primaryDosha,
@@ -44,7 +46,7 @@ export function ConstitutionView({
     <ResultScreen
       title={title}
       overline="Your constitution"
-      headline={getDoshaName(primaryDosha)}
+      headline={getConstitutionName(constitution)}
       summary={text.tagline}
       icon={DOSHA_ICONS[primaryDosha]}
       tone={primaryDosha}
@@ -56,7 +58,11 @@ export function ConstitutionView({
           accessory={
             secondaryDosha && (
               <Chip
-                label={`Second: ${getDoshaName(secondaryDosha)}`}
+                label={
+                  constitutionId === 'even'
+                    ? 'All three even'
+                    : `Second: ${getDoshaName(secondaryDosha)}`
+                }
                 tone={secondaryDosha}
               />
             )
@@ -72,6 +78,7 @@ export function ConstitutionView({
           ))}
         </Section>
       </Card>
+      {children}
       <Section title="What this means">
         <AppText>{text.description}</AppText>
         <Card>
@@ -93,7 +100,6 @@ export function ConstitutionView({
           <BulletList items={text.tips} />
         </Card>
       </Section>
-      {children}
     </ResultScreen>
   );
 }

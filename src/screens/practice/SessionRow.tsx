@@ -54,7 +54,7 @@ export const SessionRow = memo(
             <AppText variant="cardTitle">
               {item?.title ?? fallbackTitle}
             </AppText>
-            <AppText variant="detail">{`${summary} · ${formatMinutes(durationSec)}`}</AppText>
+            <AppText variant="detail">{`${summary} · ${durationSec < 60 ? 'under 1 min' : formatMinutes(durationSec)}`}</AppText>
             <WrapRow justify="space-between">
               <TimeLabel timestamp={session.startedAt} />
               {!note && canAddNote && (

@@ -4,7 +4,6 @@ import IconShieldLock from '@tabler/icons-react-native/IconShieldLock';
 import IconSparkles from '@tabler/icons-react-native/IconSparkles';
 import type { ComponentProps, ReactElement } from 'react';
 import { catalog } from '../../catalog';
-import { getDoshaName } from '../../catalog/queries';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { DOSHA_ICONS } from '../../components/doshaIcons';
@@ -19,6 +18,7 @@ import { selectConstitution } from '../../store/selectors/profile';
 import { selectDownloadedBytes } from '../../store/selectors/downloads';
 import type { ScreenProps } from '../../types/routes';
 import { JournalTransferRows } from '../journal/JournalTransferRows';
+import { getConstitutionName } from '../onboarding/getConstitutionName';
 import { PurchaseRows } from '../unlock/PurchaseRows';
 import { ConstitutionRows } from './ConstitutionRows';
 import { DeleteDataCard } from './DeleteDataCard';
@@ -39,7 +39,7 @@ const INVITATION_HERO_PROPS: HeroProps = {
 function getHeroProps(constitution: Constitution): HeroProps {
   const { primaryDosha } = constitution;
   return {
-    headline: getDoshaName(primaryDosha),
+    headline: getConstitutionName(constitution),
     summary: catalog.constitutionTexts[getConstitutionId(constitution)].tagline,
     icon: DOSHA_ICONS[primaryDosha],
     tone: primaryDosha,

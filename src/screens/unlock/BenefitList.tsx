@@ -24,24 +24,24 @@ export function BenefitList(): ReactElement {
       <ListRow
         icon={IconScale}
         title="The weekly check-in"
-        detail="What has drifted, and what to do"
+        detail="What drifted, and what helps"
       />
       <ListRow
         icon={IconHeadphones}
         tone="kapha"
         title={`${listLockedTitles('meditation').length} more meditations`}
-        detail="For each dosha and time of day"
+        detail="For each dosha and hour"
       />
       <ListRow
         icon={IconSoup}
         tone="pitta"
         title={`${listLockedTitles('recipe').length} more recipes`}
-        detail="Breakfast to supper, in every season"
+        detail="Every meal, every season"
       />
       <ListRow
         icon={IconWind}
         title={`${listLockedTitles('technique').length} more breath practices`}
-        detail="The complete pranayama library"
+        detail="The full pranayama library"
       />
       <ListRow
         icon={IconRipple}
@@ -53,7 +53,7 @@ export function BenefitList(): ReactElement {
         icon={IconBook}
         tone="pitta"
         title={`${listLockedTitles('guideChapter').length} more chapters`}
-        detail="The extended guide to Ayurveda"
+        detail="The whole Ayurveda guide"
       />
     </Card>
   );

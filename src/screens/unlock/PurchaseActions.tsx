@@ -38,6 +38,7 @@ export function PurchaseActions(): ReactElement {
               ? 'Waiting for the store'
               : `Buy for ${price.displayPrice}`
           }
+          variant={outcome === 'awaitingApproval' ? 'secondary' : 'primary'}
           isPending={isPending}
           isDisabled={request === 'restore'}
           onPress={() => dispatch(sendStoreRequest('buy'))}

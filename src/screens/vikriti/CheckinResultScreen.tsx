@@ -1,6 +1,7 @@
 import IconHeartHandshake from '@tabler/icons-react-native/IconHeartHandshake';
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ResultScreen } from '../../components/screen/ResultScreen';
 import { hasPersistentDrift } from '../../domain/checkinChange';
@@ -29,6 +30,7 @@ const CLINICIAN_TEXT =
   'The same drift has shown three check-ins running. When something lingers like this, it is worth mentioning to your doctor or another clinician.';
 
 export function CheckinResultScreen({
+  navigation,
   route,
 }: ScreenProps<'CheckinResult'>): ReactElement | null {
   const history = useCheckinHistory();
@@ -59,9 +61,12 @@ export function CheckinResultScreen({
       headline={getVerdict(checkin.drift, isCurrent ? 'present' : 'past')}
       summary={getResultSummary(checkin, usualLevels)}
       {...getDriftAppearance(checkin.drift)}
-      footer={<HistoryButton />}
+      footer={
+        isCurrent && <Button label="Done" onPress={navigation.popToTop} />
+      }
     >
       <LevelsCard levels={checkin.levels} usualLevels={usualLevels} />
+      <SuggestionsSection checkin={checkin} />
       {blindSpotText !== null && (
         <Notice title="What you felt still counts" lines={[blindSpotText]} />
       )}
@@ -72,11 +77,11 @@ export function CheckinResultScreen({
           lines={[CLINICIAN_TEXT]}
         />
       )}
-      <SuggestionsSection checkin={checkin} />
       <AnswersSection checkin={checkin} />
       {previousCheckin && (
         <ChangeSection checkin={checkin} previousCheckin={previousCheckin} />
       )}
+      <HistoryButton variant="secondary" />
       {history.status === 'failed' && <HistoryLoadError />}
       <AppText variant="caption" align="center">
         A check-in is a reflection in the Ayurvedic tradition. It cannot

@@ -4,7 +4,7 @@ import { getDoshaName } from '../../catalog/queries';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { formatMinutes } from '../../domain/format';
-import { getFocusDosha, listDomains } from '../../domain/vikriti';
+import { getFocusDosha } from '../../domain/vikriti';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useContentNavigation } from '../../hooks/useContentNavigation';
 import { radii } from '../../theme/layout';
@@ -12,7 +12,7 @@ import { useTheme } from '../../theme/useTheme';
 import type { VikritiCheckin } from '../../types/records';
 import { getLinkedItem, listSuggestions } from './checkinCatalog';
 import { getDriftAppearance, SUGGESTION_ICONS } from './checkinIcons';
-import { formatDomains, getVerdict } from './checkinTexts';
+import { describeSigns, getVerdict } from './checkinTexts';
 
 interface Props {
   checkin: VikritiCheckin;
@@ -25,7 +25,7 @@ function getVerdictDetail({ answers, drift }: VikritiCheckin): string {
     return 'Three ways to stay steady';
   }
   const opening = drift ? 'Showing' : `With signs of ${getDoshaName(dosha)}`;
-  return `${opening} in your ${formatDomains(listDomains(answers, dosha))}`;
+  return `${opening} in ${describeSigns(answers, dosha)}`;
 }
 
 /** This week's verdict above its three suggestions. */

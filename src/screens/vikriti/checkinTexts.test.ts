@@ -24,7 +24,7 @@ describe('getResultSummary', () => {
     const { checkin, usualLevels } = createResult(VATA_SYMPTOMS);
 
     expect(getResultSummary(checkin, usualLevels)).toBe(
-      '17 points above your usual. It showed in your digestion and sleep.',
+      '17 points above your usual. It showed in your answers on digestion and sleep.',
     );
   });
 
@@ -32,7 +32,7 @@ describe('getResultSummary', () => {
     const { checkin } = createResult(VATA_SYMPTOMS);
 
     expect(getResultSummary(checkin, null)).toBe(
-      'It showed in your digestion and sleep.',
+      'It showed in your answers on digestion and sleep.',
     );
   });
 
@@ -57,7 +57,32 @@ describe('getResultSummary', () => {
     const { checkin, usualLevels } = createResult({ sleep: 'pitta' });
 
     expect(getResultSummary(checkin, usualLevels)).toBe(
-      'In proportion overall, though Pitta showed in your sleep.',
+      'In proportion overall, though Pitta showed in your answer on sleep.',
+    );
+  });
+
+  it('names every reported dosha of a balanced result', () => {
+    const { checkin, usualLevels } = createResult({
+      sleep: 'pitta',
+      skin: 'pitta',
+      mind: 'vata',
+    });
+
+    expect(getResultSummary(checkin, usualLevels)).toMatch(
+      /You noticed Vata too\.$/,
+    );
+  });
+
+  it('counts more than four domains', () => {
+    const { checkin } = createResult({
+      ...VATA_SYMPTOMS,
+      skin: 'vata',
+      mind: 'vata',
+      energy: 'vata',
+    });
+
+    expect(getResultSummary(checkin, null)).toBe(
+      'It showed in 5 of your 8 answers.',
     );
   });
 });
@@ -95,6 +120,7 @@ describe('getBlindSpotText', () => {
 it.each([
   [{}, 'Balanced'],
   [{ sleep: 'pitta' }, 'Balanced, some Pitta'],
+  [{ sleep: 'pitta', mind: 'vata' }, 'Balanced, mixed signs'],
   [VATA_SYMPTOMS, 'Vata high'],
 ])('lists symptoms %j as "%s"', (symptoms, expected) => {
   expect(getShortVerdict(createResult(symptoms).checkin)).toBe(expected);

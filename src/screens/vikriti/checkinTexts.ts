@@ -8,13 +8,19 @@ import {
   listDomains,
   listRaisedDoshas,
 } from '../../domain/vikriti';
-import type { Dosha, DoshaScores, LocalDate } from '../../types/ayurveda';
+import {
+  DOSHAS,
+  type Dosha,
+  type DoshaScores,
+  type LocalDate,
+} from '../../types/ayurveda';
 import type { CheckinDomain } from '../../types/checkin';
 import type { VikritiCheckin } from '../../types/records';
 import { getDomainName } from './checkinCatalog';
 
 /** From this share of the constitution, a symptom moves a dosha's level by half as much or less. */
 const DOMINANT_PERCENT = 50;
+const MAX_LISTED_DOMAIN_COUNT = 4;
 
 const APPROACHES: Record<Dosha, string> = {
   vata: 'Vata is cold, dry and changeable. It settles with warmth, oil and regular hours.',
@@ -26,6 +32,27 @@ const APPROACHES: Record<Dosha, string> = {
 
 export function formatDomains(domains: readonly CheckinDomain[]): string {
   return formatList(domains.map(getDomainName));
+}
+
+/** "your answers on sleep and skin", or a count where the list would be long. */
+export function describeSigns(
+  answers: VikritiCheckin['answers'],
+  dosha: Dosha,
+): string {
+  const domains = listDomains(answers, dosha);
+  if (domains.length > MAX_LISTED_DOMAIN_COUNT) {
+    return `${domains.length} of your ${answers.length} answers`;
+  }
+  return `your ${domains.length === 1 ? 'answer' : 'answers'} on ${formatDomains(domains)}`;
+}
+
+function listOtherReportedNames(
+  answers: VikritiCheckin['answers'],
+  focusDosha: Dosha,
+): string[] {
+  return DOSHAS.filter(
+    dosha => dosha !== focusDosha && answers.includes(dosha),
+  ).map(getDoshaName);
 }
 
 /** Includes the year when it is not the current one. */
@@ -55,7 +82,12 @@ export function getShortVerdict({ answers, drift }: VikritiCheckin): string {
     return 'Balanced';
   }
   const name = getDoshaName(dosha);
-  return drift === null ? `Balanced, some ${name}` : `${name} high`;
+  if (drift !== null) {
+    return `${name} high`;
+  }
+  return listOtherReportedNames(answers, dosha).length === 0
+    ? `Balanced, some ${name}`
+    : 'Balanced, mixed signs';
 }
 
 /** `usualLevels` is null after a retake. */
@@ -67,15 +99,19 @@ export function getResultSummary(
   if (dosha === null) {
     return 'Everything was as usual for you.';
   }
-  const domains = formatDomains(listDomains(answers, dosha));
+  const signs = describeSigns(answers, dosha);
   if (drift === null) {
-    return `In proportion overall, though ${getDoshaName(dosha)} showed in your ${domains}.`;
+    const summary = `In proportion overall, though ${getDoshaName(dosha)} showed in ${signs}.`;
+    const otherNames = listOtherReportedNames(answers, dosha);
+    return otherNames.length === 0
+      ? summary
+      : `${summary} You noticed ${formatList(otherNames)} too.`;
   }
   if (usualLevels === null) {
-    return `It showed in your ${domains}.`;
+    return `It showed in ${signs}.`;
   }
   return [
-    `${levels[drift] - usualLevels[drift]} points above your usual. It showed in your ${domains}.`,
+    `${levels[drift] - usualLevels[drift]} points above your usual. It showed in ${signs}.`,
     ...listRaisedDoshas(levels, usualLevels)
       .filter(raisedDosha => raisedDosha !== drift)
       .map(raisedDosha => `${getDoshaName(raisedDosha)} rose too.`),
@@ -96,7 +132,7 @@ export function getBlindSpotText(
   const reason = isDominant
     ? `${name} is already so much of your nature that more of it moves the levels very little.`
     : 'Balanced describes your proportions, and you can feel out of sorts within them.';
-  return `${reason} The suggestions below are for the ${name} you noticed.`;
+  return `${reason} The suggestions above are for the ${name} you noticed.`;
 }
 
 /** The idea that the three suggestions share. */

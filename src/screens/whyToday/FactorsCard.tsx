@@ -49,24 +49,24 @@ export function FactorsCard(): ReactElement {
   ];
   return (
     <Card isRaised style={styles.card}>
-      {factors.map(({ label, value, backgroundColor, artwork }) => (
-        <View key={label} accessible style={styles.factor}>
-          <View style={[styles.medallion, { backgroundColor }]}>{artwork}</View>
-          <AppText variant="overline">{label}</AppText>
-          <AppText variant="label">{value}</AppText>
-        </View>
-      ))}
+      <View style={styles.row}>
+        {factors.map(({ label, value, backgroundColor, artwork }) => (
+          <View key={label} accessible style={styles.factor}>
+            <View style={[styles.medallion, { backgroundColor }]}>
+              {artwork}
+            </View>
+            <AppText variant="overline">{label}</AppText>
+            <AppText variant="label">{value}</AppText>
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: 0,
-    paddingHorizontal: 10,
-  },
+  card: { paddingHorizontal: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12 },
   factor: { flexGrow: 1, minWidth: '30%', alignItems: 'center' },
   medallion: {
     width: 60,

@@ -16,7 +16,7 @@ export function WhyTodayScreen(): ReactElement {
     <CoverScreen
       title="Why these today?"
       coverItems={[meditation, recipe, technique]}
-      headline="Three things chose them"
+      headline="Chosen by three things"
       summary="Each pick then rests a while before it returns."
       overlap={44}
     >

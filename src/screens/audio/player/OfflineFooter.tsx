@@ -13,7 +13,7 @@ export function OfflineFooter(): ReactElement {
       <FooterMessage
         icon={IconCloudOff}
         title="Download to listen offline"
-        message="The audio can't be reached. Check your connection."
+        message="Reconnect to play it, or to save it for next time."
       />
       <Button
         label="Try again"

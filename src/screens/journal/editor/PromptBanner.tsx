@@ -22,6 +22,8 @@ interface Props {
 }
 
 const LAND_HEIGHT = 58;
+/** Leaves room for the entry above the keyboard. */
+const MAX_FONT_SCALE = 1.4;
 
 /** An entry's date and prompt, under the season and moon of that date. */
 export const PromptBanner = memo(({ type, localDate }: Props): ReactElement => {
@@ -37,13 +39,25 @@ export const PromptBanner = memo(({ type, localDate }: Props): ReactElement => {
         glowHeight={0}
       />
       <View style={styles.texts}>
-        <AppText variant="label" color={onDarkColors.text}>
+        <AppText
+          variant="label"
+          color={onDarkColors.text}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {formatLocalDate(localDate, 'EEEE d MMMM yyyy')}
         </AppText>
-        <AppText variant="section" color={onDarkColors.text}>
+        <AppText
+          variant="section"
+          color={onDarkColors.text}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {getEntryPrompt(type, localDate)}
         </AppText>
-        <AppText variant="caption" color={onDarkColors.text}>
+        <AppText
+          variant="caption"
+          color={onDarkColors.text}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
           {`${getSeasonName(season)} · ${moonName}`}
         </AppText>
       </View>

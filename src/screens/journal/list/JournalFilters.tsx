@@ -74,7 +74,7 @@ export function JournalFilters({
       />
       {isFilterActive(filter) && (
         <WrapRow justify="space-between">
-          <AppText variant="detail" aria-live="polite">
+          <AppText variant="detail" accessibilityLiveRegion="polite">
             {`${formatEntryCount(matchCount)}${monthSuffix}`}
           </AppText>
           <Button

@@ -52,9 +52,9 @@ function describeFileError(error: JournalFileError): string {
     case 'tooLarge':
       return `It is larger than ${MAX_FILE_MEGABYTES} MB, which no Sandhya export is.`;
     case 'notUtf8':
-      return 'Some of its letters would be lost, because it was not saved as UTF-8. Try the original export.';
+      return 'Some of its letters would be lost, because another app has changed it. Try the original export.';
     case 'notJson':
-      return "It isn't readable JSON. It may be another kind of file, cut short, mistyped in an editor, or not saved as UTF-8.";
+      return "It is damaged, or it isn't a Sandhya journal. Try the original export.";
     case 'notJournal':
       return "It isn't a Sandhya journal. Look for a file whose name starts with sandhya-journal.";
     case 'newerVersion':

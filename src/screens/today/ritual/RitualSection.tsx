@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { Section } from '../../../components/Section';
-import { formatMinutes } from '../../../domain/format';
+import { formatLocalDate, formatMinutes } from '../../../domain/format';
 import { useContentNavigation } from '../../../hooks/useContentNavigation';
 import { useAppSelector } from '../../../store/hooks';
+import { selectLocalDate } from '../../../store/selectors/calendar';
 import { selectDailyPicks } from '../../../store/selectors/picks';
 import { DraftCards } from '../../journal/DraftCards';
 import { IntentionCard } from './IntentionCard';
@@ -13,10 +14,16 @@ import { useIntentionFormDate } from './useIntentionFormDate';
 export function RitualSection(): ReactElement {
   const { openContent } = useContentNavigation();
   const { technique } = useAppSelector(selectDailyPicks);
-  const middayDone = useAppSelector(state => state.ritual.middayDone);
+  const { date, middayDone } = useAppSelector(state => state.ritual);
+  // Before 04:00 the ritual still belongs to the previous date.
+  const isToday = useAppSelector(selectLocalDate) === date;
   const formDate = useIntentionFormDate();
   return (
-    <Section title="Your ritual">
+    <Section
+      title={
+        isToday ? 'Your ritual' : `${formatLocalDate(date, 'EEEE')}'s ritual`
+      }
+    >
       <DraftCards
         excludedTarget={
           formDate === null
@@ -27,7 +34,11 @@ export function RitualSection(): ReactElement {
       <IntentionCard formDate={formDate} />
       <RitualCard
         moment="midday"
-        detail={`${technique.title} · ${formatMinutes(technique.durationSec)}`}
+        detail={
+          middayDone
+            ? 'You made time to breathe'
+            : `${technique.title} · ${formatMinutes(technique.durationSec)}`
+        }
         isDone={middayDone}
         onPress={() => openContent(technique)}
       />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getSeasonName } from '../../../catalog/queries';
+import { AppText } from '../../../components/AppText';
 import { IconLabel } from '../../../components/IconLabel';
 import { SEASON_ICONS } from '../../../components/seasonIcons';
 import type { CheckinTimeline } from '../../../domain/checkinTimeline';
@@ -26,6 +27,7 @@ export function SeasonLegend({ timeline, width }: Props): ReactElement | null {
   }
   return (
     <View style={styles.legend}>
+      <AppText variant="caption">Seasons:</AppText>
       {[...seasons].map(season => (
         <IconLabel
           key={season}

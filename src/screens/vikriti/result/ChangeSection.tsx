@@ -34,7 +34,7 @@ const CHANGE_ROWS = [
     icon: IconArrowRight,
     tone: 'neutral',
   },
-  { change: 'new', title: 'New', icon: IconPlus, tone: 'neutral' },
+  { change: 'new', title: 'New or changed', icon: IconPlus, tone: 'neutral' },
 ] as const;
 
 export function ChangeSection({

@@ -18,7 +18,7 @@ interface Props {
 export function LinkedItemButton({ item }: Props): ReactElement {
   const { colors } = useTheme();
   const { openContent } = useContentNavigation();
-  const typeName = item.type === 'recipe' ? 'Recipe' : 'Practice';
+  const typeName = item.type === 'recipe' ? 'Recipe' : 'Breath';
   return (
     <Touchable
       onPress={() => openContent(item)}

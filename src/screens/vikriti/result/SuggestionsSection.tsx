@@ -17,7 +17,7 @@ export function SuggestionsSection({ checkin }: Props): ReactElement {
     <Section
       title={dosha ? 'Three small corrections' : 'Three ways to stay steady'}
     >
-      <AppText>{getApproachText(dosha)}</AppText>
+      <AppText variant="detail">{getApproachText(dosha)}</AppText>
       {listSuggestions(checkin.suggestionIds).map(suggestion => (
         <SuggestionCard key={suggestion.id} suggestion={suggestion} />
       ))}
