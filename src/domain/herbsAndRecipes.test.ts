@@ -30,6 +30,13 @@ describe('filterHerbsAndRecipes', () => {
     ]);
   });
 
+  it.each(['khichdi', 'cilantro', 'moong'])(
+    'finds a recipe by the synonym "%s"',
+    query => {
+      expect(listMatchingIds({ query })).toEqual(['golden-mung-kitchari']);
+    },
+  );
+
   it('filters by season alone without a dosha', () => {
     const profile = { ...PITTA_PROFILE, primaryDosha: null };
 

@@ -21,6 +21,16 @@ export interface HerbsAndRecipesFilter {
   showsEverything: boolean;
 }
 
+/** The catalog's name for a food, and what else people call it. */
+const SYNONYMS = [
+  ['coriander leaves', 'cilantro'],
+  ['courgette', 'zucchini'],
+  ['hing', 'asafoetida'],
+  ['kitchari', 'khichdi'],
+  ['mung', 'moong'],
+  ['yoghurt', 'yogurt curd'],
+] as const;
+
 // Normalising every ingredient list on each keystroke is slow on Hermes.
 const searchTexts = new WeakMap<HerbOrRecipe, string>();
 
@@ -31,9 +41,13 @@ function getSearchText(item: HerbOrRecipe): string {
       item.type === 'herb'
         ? [item.latinName]
         : item.ingredients.map(ingredient => ingredient.name);
-    searchText = normalizeSearchText(
+    const ownText = normalizeSearchText(
       [item.title, item.subtitle, ...details].join(' '),
     );
+    const synonyms = SYNONYMS.filter(([name]) =>
+      ` ${ownText}`.includes(` ${name}`),
+    ).map(([, synonym]) => synonym);
+    searchText = [ownText, ...synonyms].join(' ');
     searchTexts.set(item, searchText);
   }
   return searchText;
