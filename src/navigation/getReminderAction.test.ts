@@ -20,6 +20,14 @@ describe('getReminderAction', () => {
     ).toBeNull();
   });
 
+  it('opens no breath above a timer', async () => {
+    const { store } = await launchAt();
+
+    expect(
+      getReminderAction('midday', store.getState(), [TABS, { name: 'Timer' }]),
+    ).toBeNull();
+  });
+
   it.each([
     { name: 'BreathPlayer' },
     { name: 'CheckinQuestions' },

@@ -65,6 +65,10 @@ export function getReminderAction(
   if (moment === 'morning' && !hasProtectedRoute) {
     return StackActions.popTo('Tabs', { screen: 'Today', params: { moment } });
   }
+  // Beginning the breath would end the timer.
+  if (moment === 'midday' && routes.some(({ name }) => name === 'Timer')) {
+    return null;
+  }
   const destination = getDestination(moment, state);
   const topRoute = routes.at(-1);
   if (topRoute && isSameRoute(topRoute, destination)) {
