@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import IconX from '@tabler/icons-react-native/IconX';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
@@ -23,7 +24,9 @@ export function BottomSheet({
 }: Props): ReactElement | null {
   const { colors } = useTheme();
   const { horizontalPadding, topInset, bottomInset } = useScreenLayout();
-  if (!isVisible) {
+  // A Modal would stay above a screen that a reminder pushes.
+  const isFocused = useIsFocused();
+  if (!isVisible || !isFocused) {
     return null;
   }
   const sidePadding = { paddingHorizontal: horizontalPadding };

@@ -9,10 +9,14 @@ interface Props {
 }
 
 /** Decorative: the text or control beside it carries the meaning. */
-export function Icon({ icon: Glyph, color, size = 20 }: Props): ReactElement {
+export function Icon({
+  icon: TablerIcon,
+  color,
+  size = 20,
+}: Props): ReactElement {
   return (
     <View aria-hidden>
-      <Glyph size={size} color={color} strokeWidth={1.9} />
+      <TablerIcon size={size} color={color} strokeWidth={1.9} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { Dosha } from '../types/ayurveda';
 
 /** A colour family: a solid fill, a pale tint, and text that is legible on the tint. */
-export interface Tone {
+interface Tone {
   fill: string;
   tint: string;
   text: string;

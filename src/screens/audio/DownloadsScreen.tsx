@@ -23,7 +23,7 @@ export function DownloadsScreen(): ReactElement {
   const downloads = useAppSelector(selectDownloads);
   const byteCount = useAppSelector(selectDownloadedBytes);
   const [isConfirming, setIsConfirming] = useState(false);
-  const removal = useAsyncAction(async () => {
+  const removing = useAsyncAction(async () => {
     await dispatch(removeAllDownloads());
     setIsConfirming(false);
   });
@@ -62,11 +62,11 @@ export function DownloadsScreen(): ReactElement {
         confirmLabel="Remove all"
         confirmVariant="danger"
         cancelLabel="Keep them"
-        isPending={removal.isPending}
-        onConfirm={removal.runAction}
+        isPending={removing.isPending}
+        onConfirm={removing.runAction}
         onCancel={() => setIsConfirming(false)}
       >
-        {removal.hasFailed && (
+        {removing.hasFailed && (
           <ErrorNotice
             title="Some files are still here"
             message="Try again in a moment."

@@ -30,7 +30,7 @@ export function BreathPractice({ technique }: Props): ReactElement {
   const navigation = useAppNavigation();
   const settingsForm = useBreathSettings();
   const [stage, setStage] = useState<Stage>({ name: 'setup' });
-  const logAction = useAsyncAction((session: Session) =>
+  const logging = useAsyncAction((session: Session) =>
     dispatch(logSession(session)),
   );
 
@@ -39,7 +39,7 @@ export function BreathPractice({ technique }: Props): ReactElement {
       navigation.goBack();
       return;
     }
-    await logAction.runAction(session);
+    await logging.runAction(session);
     setStage({ name: 'complete', session });
   }
 
@@ -77,8 +77,8 @@ export function BreathPractice({ technique }: Props): ReactElement {
             session={stage.session}
             background={<BreathBackground />}
             onRetrySave={
-              logAction.hasFailed
-                ? () => logAction.runAction(stage.session)
+              logging.hasFailed
+                ? () => logging.runAction(stage.session)
                 : undefined
             }
           />

@@ -56,7 +56,7 @@ export function BreathSetup({
     ) ?? technique.defaultRoundCount;
   const plan = buildBreathPlan(technique, roundCount, includesHolds);
 
-  const beginAction = useAsyncAction(async () => {
+  const beginning = useAsyncAction(async () => {
     if (hasCheckedCautions) {
       await dispatch(acknowledgeCautions(technique.id));
     }
@@ -74,7 +74,7 @@ export function BreathSetup({
 
   const footer = (
     <>
-      {beginAction.hasFailed && <ErrorNotice />}
+      {beginning.hasFailed && <ErrorNotice />}
       {isBlocked && (
         <AppText variant="label" align="center">
           Read and confirm the cautions to begin
@@ -85,7 +85,7 @@ export function BreathSetup({
         icon={IconPlayerPlay}
         variant="highlight"
         isDisabled={isBlocked}
-        onPress={beginAction.runAction}
+        onPress={beginning.runAction}
       />
     </>
   );

@@ -32,7 +32,7 @@ export function JournalEditorScreen({
   const [submittedBody, setSubmittedBody] = useState<string | null>(null);
   const [isFinished, setIsFinished] = useState(false);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const leave = useLeaveConfirmation(form.hasChanges);
+  const leaving = useLeaveConfirmation(form.hasChanges);
   const saving = useAsyncAction(async () => {
     setSubmittedBody(form.body);
     await form.saveEntry();
@@ -50,10 +50,10 @@ export function JournalEditorScreen({
   }, [isFinished, navigation]);
 
   useEffect(() => {
-    if (leave.isConfirming || isConfirmingDelete) {
+    if (leaving.isConfirming || isConfirmingDelete) {
       Keyboard.dismiss();
     }
-  }, [leave.isConfirming, isConfirmingDelete]);
+  }, [leaving.isConfirming, isConfirmingDelete]);
 
   /** On a small phone, the banner fills the space that the keyboard leaves. */
   function revealEmptyInput(): void {
@@ -64,7 +64,7 @@ export function JournalEditorScreen({
 
   function discardAndLeave(): void {
     form.discardChanges();
-    leave.confirmLeave();
+    leaving.confirmLeave();
   }
 
   const footer = (
@@ -128,7 +128,7 @@ export function JournalEditorScreen({
         )}
       </StackScreen>
       <ConfirmSheet
-        isVisible={leave.isConfirming}
+        isVisible={leaving.isConfirming}
         title={savedEntry ? 'Discard your changes?' : 'Discard this entry?'}
         message={
           savedEntry
@@ -139,7 +139,7 @@ export function JournalEditorScreen({
         confirmVariant="danger"
         cancelLabel="Keep writing"
         onConfirm={discardAndLeave}
-        onCancel={leave.cancelLeave}
+        onCancel={leaving.cancelLeave}
       />
       {savedEntry && isConfirmingDelete && !isFinished && (
         <DeleteEntrySheet

@@ -14,7 +14,7 @@ interface Props {
 export function LaunchGate({ children }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const status = useAppSelector(state => state.launch.status);
-  const retry = useAsyncAction(() => dispatch(launchApp()));
+  const retrying = useAsyncAction(() => dispatch(launchApp()));
 
   useEffect(() => {
     if (status === 'loading') {
@@ -35,8 +35,8 @@ export function LaunchGate({ children }: Props): ReactElement {
         >
           <Button
             label="Try again"
-            isPending={retry.isPending}
-            onPress={retry.runAction}
+            isPending={retrying.isPending}
+            onPress={retrying.runAction}
           />
         </StatusMessage>
       )}

@@ -12,14 +12,14 @@ import { deleteAllData } from '../../store/thunks/deleteAllData';
 export function DeleteDataCard(): ReactElement {
   const dispatch = useAppDispatch();
   const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useAsyncAction(async () => {
+  const deleting = useAsyncAction(async () => {
     await dispatch(deleteAllData());
     showToast('Your data has been deleted');
   });
 
   /** The open sheet blocks the app, so nothing new can start during the deletion. */
   function closeSheet(): void {
-    if (!deletion.isPending) {
+    if (!deleting.isPending) {
       setIsConfirming(false);
     }
   }
@@ -36,14 +36,14 @@ export function DeleteDataCard(): ReactElement {
         isVisible={isConfirming}
         title="Delete all your data?"
         message="Your constitution, journal, sessions, check-ins, reminders and downloads will be erased from this phone. This cannot be undone."
-        confirmLabel={deletion.hasFailed ? 'Try again' : 'Delete everything'}
+        confirmLabel={deleting.hasFailed ? 'Try again' : 'Delete everything'}
         confirmVariant="danger"
-        cancelLabel={deletion.hasFailed ? 'Not now' : 'Keep my data'}
-        isPending={deletion.isPending}
-        onConfirm={deletion.runAction}
+        cancelLabel={deleting.hasFailed ? 'Not now' : 'Keep my data'}
+        isPending={deleting.isPending}
+        onConfirm={deleting.runAction}
         onCancel={closeSheet}
       >
-        {deletion.hasFailed ? (
+        {deleting.hasFailed ? (
           <ErrorNotice
             title="Deleting didn't finish"
             message="Some of your data is still on this phone. Try again to remove the rest."

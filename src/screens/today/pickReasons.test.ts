@@ -20,6 +20,12 @@ it.each([
   ['recipe', ['dosha', 'season'], {}, "Suited to Hemanta's cold"],
   ['recipe', ['dosha'], {}, 'Its tastes balance Pitta'],
   ['meditation', ['dosha', 'timeOfDay'], {}, 'Written for Pitta mornings'],
+  [
+    'wisdom',
+    ['dosha'],
+    { drift: 'pitta' },
+    'A thought for Pitta. Pitta is high this week.',
+  ],
   ['wisdom', [], { primaryDosha: null }, 'A thought for today'],
   [
     'wisdom',

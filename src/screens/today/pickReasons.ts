@@ -67,10 +67,12 @@ export function getPickReason(
   pick: ExplainedPick,
   context: ReasonContext,
 ): string {
-  const { drift, secondaryDosha } = context;
+  const { drift, primaryDosha, secondaryDosha } = context;
   const mainReason = getMainReason(pick, context);
   if (drift !== null && pick.doshas.includes(drift)) {
-    return `${mainReason}. Also suits this week's ${getDoshaName(drift)}.`;
+    return drift === primaryDosha
+      ? `${mainReason}. ${getDoshaName(drift)} is high this week.`
+      : `${mainReason}. Also suits this week's ${getDoshaName(drift)}.`;
   }
   if (secondaryDosha !== null && pick.doshas.includes(secondaryDosha)) {
     return `${mainReason}. Also suits your ${getDoshaName(secondaryDosha)}.`;

@@ -20,7 +20,7 @@ export const OVATE_LEAF = bendShape(
   createLeaf('0 0, 3.2 1.6, 3.3 5.2, 1 8.2, 0 10', 4, 2.1),
   1.2,
 );
-export const NARROW_LEAF = bendShape(
+const NARROW_LEAF = bendShape(
   createShape('0 0, 1.3 2.5, 1.2 6, 0 10', 0, [0]),
   2.2,
 );
@@ -28,7 +28,7 @@ export const LONG_LEAF = bendShape(
   createLeaf('0 0, 2.1 2.4, 2.2 6.6, 0 10', 7, 1.5),
   1.6,
 );
-export const ROUND_LEAF = createShape('0 0, 1 2.5, 2.9 6.5, 1.9 10', 0);
+const ROUND_LEAF = createShape('0 0, 1 2.5, 2.9 6.5, 1.9 10', 0);
 export const HEART_LEAF = bendShape(
   createShape(
     '0 0, 2 -1, 4.6 2, 3.2 6, .6 8, 0 10',

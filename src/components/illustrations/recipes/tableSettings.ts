@@ -1,7 +1,7 @@
 import { addShadow, transformLayers, type Layer } from './layers';
 
 /** SVG transforms that position the objects around a vessel. */
-export type TableSetting = {
+type TableSetting = {
   cloth: string;
   longProp: string;
   roundProp: string;

@@ -26,7 +26,7 @@ export function TeachingSteps({
   const dispatch = useAppDispatch();
   const [stepIndex, setStepIndex] = useState(0);
   const isLastStep = stepIndex === technique.steps.length - 1;
-  const finishAction = useAsyncAction(async () => {
+  const finishing = useAsyncAction(async () => {
     await dispatch(completeTeaching(technique.id));
     onFinish();
   });
@@ -35,7 +35,7 @@ export function TeachingSteps({
 
   const footer = (
     <>
-      {finishAction.hasFailed && <ErrorNotice />}
+      {finishing.hasFailed && <ErrorNotice />}
       <View style={styles.buttons}>
         <Button
           label="Back"
@@ -47,9 +47,7 @@ export function TeachingSteps({
           label={isLastStep ? "I'm ready" : 'Next'}
           variant="highlight"
           onPress={
-            isLastStep
-              ? finishAction.runAction
-              : () => setStepIndex(stepIndex + 1)
+            isLastStep ? finishing.runAction : () => setStepIndex(stepIndex + 1)
           }
           style={styles.nextButton}
         />

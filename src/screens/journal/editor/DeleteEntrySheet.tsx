@@ -19,7 +19,7 @@ export function DeleteEntrySheet({
   onCancel,
 }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const deletion = useAsyncAction(async () => {
+  const deleting = useAsyncAction(async () => {
     await dispatch(deleteJournalEntry(entry));
     showToast('Entry deleted');
     onDeleted();
@@ -36,11 +36,11 @@ export function DeleteEntrySheet({
       confirmLabel="Delete"
       confirmVariant="danger"
       cancelLabel="Keep it"
-      isPending={deletion.isPending}
-      onConfirm={deletion.runAction}
+      isPending={deleting.isPending}
+      onConfirm={deleting.runAction}
       onCancel={onCancel}
     >
-      {deletion.hasFailed && <ErrorNotice title="Deleting didn't finish" />}
+      {deleting.hasFailed && <ErrorNotice title="Deleting didn't finish" />}
     </ConfirmSheet>
   );
 }

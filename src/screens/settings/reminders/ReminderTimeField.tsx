@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { RITUAL_MOMENTS } from '../../../components/ritualMoments';
 import { WrapRow } from '../../../components/WrapRow';
+import { useSaveStatus } from '../../../hooks/useSaveStatus';
 import { useServices } from '../../../services/Services';
 import { useAppDispatch } from '../../../store/hooks';
 import { setReminderTime } from '../../../store/thunks/reminders';
@@ -20,17 +21,11 @@ export function ReminderTimeField({ moment, savedTime }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { TimePicker } = useServices();
   const [pickedTime, setPickedTime] = useState(savedTime);
-  const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const { hasSaveFailed, observeSave } = useSaveStatus();
 
-  // `useAsyncAction` would drop a time that is picked while the previous one is being saved.
-  async function saveTime(time: string): Promise<void> {
+  function saveTime(time: string): void {
     setPickedTime(time);
-    setHasSaveFailed(false);
-    try {
-      await dispatch(setReminderTime(moment, time));
-    } catch {
-      setHasSaveFailed(true);
-    }
+    observeSave(dispatch(setReminderTime(moment, time)));
   }
 
   return (
