@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sizes } from '../theme/layout';
 import { useTheme } from '../theme/useTheme';
@@ -10,57 +10,54 @@ import { WrapRow } from './WrapRow';
 
 interface Props {
   /** Titles are unique. */
-  items: readonly { title: string; quantity: string; detail?: string }[];
+  items: readonly {
+    title: string;
+    quantity: string;
+    detail?: string;
+    isChecked: boolean;
+  }[];
+  onToggle(title: string): void;
 }
 
-/** Items to tick off. The ticks last while the screen is open. */
-export function Checklist({ items }: Props): ReactElement {
+export function Checklist({ items, onToggle }: Props): ReactElement {
   const { colors } = useTheme();
-  const [checkedByTitle, setCheckedByTitle] = useState<Record<string, boolean>>(
-    {},
-  );
   return (
     <Card style={styles.card}>
-      {items.map(({ title, quantity, detail }, index) => {
-        const isChecked = checkedByTitle[title] ?? false;
-        return (
-          <Touchable
-            key={title}
-            role="checkbox"
-            aria-checked={isChecked}
-            onPress={() =>
-              setCheckedByTitle({ ...checkedByTitle, [title]: !isChecked })
-            }
-            style={[
-              styles.row,
-              index > 0 && styles.dividedRow,
-              { borderColor: colors.border },
-            ]}
-          >
-            <CheckIndicator isChecked={isChecked} />
-            <View style={styles.texts}>
-              <WrapRow justify="space-between">
-                <AppText
-                  variant="bodyMedium"
-                  color={isChecked ? colors.textMuted : undefined}
-                  style={isChecked && styles.checkedTitle}
-                >
-                  {title}
-                </AppText>
-                <AppText
-                  variant="label"
-                  color={isChecked ? colors.textMuted : colors.primary}
-                >
-                  {quantity}
-                </AppText>
-              </WrapRow>
-              {detail !== undefined && (
-                <AppText variant="caption">{detail}</AppText>
-              )}
-            </View>
-          </Touchable>
-        );
-      })}
+      {items.map(({ title, quantity, detail, isChecked }, index) => (
+        <Touchable
+          key={title}
+          role="checkbox"
+          aria-checked={isChecked}
+          onPress={() => onToggle(title)}
+          style={[
+            styles.row,
+            index > 0 && styles.dividedRow,
+            { borderColor: colors.border },
+          ]}
+        >
+          <CheckIndicator isChecked={isChecked} />
+          <View style={styles.texts}>
+            <WrapRow justify="space-between">
+              <AppText
+                variant="bodyMedium"
+                color={isChecked ? colors.textMuted : undefined}
+                style={isChecked && styles.checkedTitle}
+              >
+                {title}
+              </AppText>
+              <AppText
+                variant="label"
+                color={isChecked ? colors.textMuted : colors.primary}
+              >
+                {quantity}
+              </AppText>
+            </WrapRow>
+            {detail !== undefined && (
+              <AppText variant="caption">{detail}</AppText>
+            )}
+          </View>
+        </Touchable>
+      ))}
     </Card>
   );
 }

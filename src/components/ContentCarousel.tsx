@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   list: { flexGrow: 0 },
   cards: { gap: spacing.cardGap },
   card: { minWidth: 98, padding: 0, gap: 0, overflow: 'hidden' },
-  recipeCard: { width: 140 },
+  recipeCard: { width: 148 },
   artwork: { height: 88 },
   title: { padding: 8 },
 });

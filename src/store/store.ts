@@ -23,6 +23,7 @@ import { purchaseSlice } from './slices/purchaseSlice';
 import { remindersSlice } from './slices/remindersSlice';
 import { ritualSlice } from './slices/ritualSlice';
 import { sessionsSlice } from './slices/sessionsSlice';
+import { shoppingTicksSlice } from './slices/shoppingTicksSlice';
 import { timerSlice } from './slices/timerSlice';
 
 const reduceSlices = combineSlices(
@@ -40,6 +41,7 @@ const reduceSlices = combineSlices(
   remindersSlice,
   ritualSlice,
   sessionsSlice,
+  shoppingTicksSlice,
   timerSlice,
 );
 

@@ -10,6 +10,7 @@ import type {
 } from '../store/persistence/schemas/journal';
 import type { profileSchema } from '../store/persistence/schemas/profile';
 import type { sessionSchema } from '../store/persistence/schemas/session';
+import type { shoppingTickListSchema } from '../store/persistence/schemas/shopping';
 import type { timerSettingsSchema } from '../store/persistence/schemas/timer';
 import type {
   downloadListSchema,
@@ -29,6 +30,7 @@ export type BreathSettings = InferOutput<typeof breathSettingsSchema>;
 export type TimerSettings = InferOutput<typeof timerSettingsSchema>;
 export type Download = InferOutput<typeof downloadListSchema>[number];
 export type EpisodePositions = InferOutput<typeof episodePositionsSchema>;
+export type ShoppingTick = InferOutput<typeof shoppingTickListSchema>[number];
 
 export interface QuizAnswer {
   questionId: string;

@@ -7,7 +7,6 @@ import { AccessGate } from '../../components/AccessGate';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Cautions } from '../../components/Cautions';
-import { Checklist } from '../../components/Checklist';
 import { ContentCard } from '../../components/ContentCard';
 import { DOSHA_ICONS } from '../../components/doshaIcons';
 import { FactRow } from '../../components/FactRow';
@@ -18,21 +17,12 @@ import { NumberedSteps } from '../../components/NumberedSteps';
 import { DetailScreen } from '../../components/screen/DetailScreen';
 import { Section } from '../../components/Section';
 import { SuitabilityChips } from '../../components/SuitabilityChips';
-import { capitalizeText, formatList, formatMinutes } from '../../domain/format';
-import { formatQuantity } from '../../domain/shoppingList';
+import { formatList, formatMinutes } from '../../domain/format';
 import type { ScreenProps } from '../../types/routes';
+import { IngredientList } from './IngredientList';
 
 export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactElement {
   const recipe = getItem('recipe', route.params.recipeId);
-  const ingredients = recipe.ingredients.map(ingredient => ({
-    title: capitalizeText(
-      ingredient.preparation
-        ? `${ingredient.name}, ${ingredient.preparation}`
-        : ingredient.name,
-    ),
-    quantity: formatQuantity(ingredient),
-  }));
-
   return (
     <AccessGate item={recipe}>
       <DetailScreen
@@ -59,12 +49,12 @@ export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactElement {
             {
               icon: IconBasket,
               label: 'Ingredients',
-              value: String(ingredients.length),
+              value: String(recipe.ingredients.length),
             },
           ]}
         />
         <Section title="What you need">
-          <Checklist items={ingredients} />
+          <IngredientList recipe={recipe} />
           <Notice
             tone="neutral"
             title={

@@ -63,8 +63,9 @@ export const STORED_DATA_GROUPS: readonly StoredDataGroup[] = [
   {
     icon: IconAdjustments,
     title: 'Preferences',
-    detail: 'Your hemisphere, reminder times, and breath and timer choices.',
-    keyNames: ['profile', 'breathSettings', 'timerSettings'],
+    detail:
+      'Your hemisphere, reminder times, breath and timer choices, and ticks on the shopping list.',
+    keyNames: ['profile', 'breathSettings', 'timerSettings', 'shoppingTicks'],
   },
   {
     icon: IconInfinity,

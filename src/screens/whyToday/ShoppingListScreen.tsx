@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
 import { Checklist } from '../../components/Checklist';
 import { ContentCarousel } from '../../components/ContentCarousel';
-import { DeferredContent } from '../../components/DeferredContent';
+import { ErrorNotice } from '../../components/ErrorNotice';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { Section } from '../../components/Section';
 import { capitalizeText, formatCount } from '../../domain/format';
@@ -11,8 +11,11 @@ import {
   type Aisle,
   type ShoppingItem,
 } from '../../domain/shoppingList';
-import { useAppSelector } from '../../store/hooks';
+import { useSaveStatus } from '../../hooks/useSaveStatus';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectWeekAhead } from '../../store/selectors/picks';
+import { selectShoppingTicks } from '../../store/selectors/shopping';
+import { toggleShoppingTick } from '../../store/thunks/shopping';
 
 const AISLES: readonly { aisle: Aisle; title: string }[] = [
   { aisle: 'fresh', title: 'Fresh' },
@@ -30,42 +33,55 @@ function describeItem({
 }
 
 export function ShoppingListScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const ticks = useAppSelector(selectShoppingTicks);
+  const { hasSaveFailed, observeSave } = useSaveStatus();
   const recipes = [
     ...new Set(useAppSelector(selectWeekAhead).map(day => day.recipe)),
   ];
   const items = getShoppingList(recipes);
   return (
-    <StackScreen title="Shopping list">
+    <StackScreen
+      title="Shopping list"
+      footer={hasSaveFailed && <ErrorNotice />}
+    >
       <Section title="This week's dishes">
         <ContentCarousel items={recipes} />
-        <AppText variant="detail">{`Totals for these ${formatCount(recipes.length, 'recipe')}, each cooked once. Tick off what you have.`}</AppText>
+        <AppText variant="detail">{`Totals for these ${formatCount(recipes.length, 'recipe')}, each cooked once. Your ticks stay for a week.`}</AppText>
       </Section>
-      <DeferredContent>
-        {AISLES.map(({ aisle, title }) => {
-          const rows = items
-            .filter(item => item.aisle === aisle)
-            .map(item => ({
-              title: capitalizeText(item.name),
-              quantity: item.metricQuantity,
-              detail: describeItem(item),
-            }));
-          return (
-            rows.length > 0 && (
-              <Section
-                key={aisle}
-                title={title}
-                accessory={
-                  <AppText variant="detail">
-                    {formatCount(rows.length, 'item')}
-                  </AppText>
+
+      {AISLES.map(({ aisle, title }) => {
+        const rows = items
+          .filter(item => item.aisle === aisle)
+          .map(item => ({
+            title: capitalizeText(item.name),
+            quantity: item.metricQuantity,
+            detail: describeItem(item),
+            isChecked: ticks.some(
+              ({ name }) => name === capitalizeText(item.name),
+            ),
+          }));
+        return (
+          rows.length > 0 && (
+            <Section
+              key={aisle}
+              title={title}
+              accessory={
+                <AppText variant="detail">
+                  {formatCount(rows.length, 'item')}
+                </AppText>
+              }
+            >
+              <Checklist
+                items={rows}
+                onToggle={name =>
+                  observeSave(dispatch(toggleShoppingTick(name)))
                 }
-              >
-                <Checklist items={rows} />
-              </Section>
-            )
-          );
-        })}
-      </DeferredContent>
+              />
+            </Section>
+          )
+        );
+      })}
     </StackScreen>
   );
 }

@@ -16,6 +16,7 @@ export const FIXED_KEYS = {
   unfinishedTimerSession: 'unfinishedTimerSession',
   downloads: 'downloads',
   episodePositions: 'episodePositions',
+  shoppingTicks: 'shoppingTicks',
   /** Holds every draft, so that launch lists no keys and a save clears its draft in the same write. */
   draft: 'draft:journal',
 } as const;

@@ -7,6 +7,7 @@ import type {
   EpisodePositions,
   Profile,
   Session,
+  ShoppingTick,
   TechniqueProgress,
   TimerSettings,
   VikritiCheckin,
@@ -23,6 +24,7 @@ import { checkinSchema } from './schemas/checkin';
 import { countSchema } from './schemas/common';
 import { profileSchema } from './schemas/profile';
 import { sessionSchema } from './schemas/session';
+import { shoppingTickListSchema } from './schemas/shopping';
 import { timerSettingsSchema } from './schemas/timer';
 import { downloadListSchema, episodePositionsSchema } from './schemas/tracks';
 
@@ -40,6 +42,7 @@ export interface LaunchRecords {
   unfinishedTimerSession: Session | null;
   downloads: Download[] | null;
   episodePositions: EpisodePositions | null;
+  shoppingTicks: ShoppingTick[] | null;
 }
 
 /** Reads known keys only, so its cost does not grow with the number of records. */
@@ -59,6 +62,7 @@ export async function readLaunchRecords(
     unfinishedTimerSession,
     downloads,
     episodePositions,
+    shoppingTicks,
   ] = await Promise.all([
     readRecord(FIXED_KEYS.schemaVersion, countSchema),
     readRecord(FIXED_KEYS.profile, profileSchema),
@@ -70,6 +74,7 @@ export async function readLaunchRecords(
     readRecord(FIXED_KEYS.unfinishedTimerSession, v.nullable(sessionSchema)),
     readRecord(FIXED_KEYS.downloads, downloadListSchema),
     readRecord(FIXED_KEYS.episodePositions, episodePositionsSchema),
+    readRecord(FIXED_KEYS.shoppingTicks, shoppingTickListSchema),
   ]);
   if (schemaVersion !== null && schemaVersion > SCHEMA_VERSION) {
     return 'newerSchema';
@@ -89,5 +94,6 @@ export async function readLaunchRecords(
     unfinishedTimerSession,
     downloads,
     episodePositions,
+    shoppingTicks,
   };
 }
