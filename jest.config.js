@@ -17,6 +17,8 @@ module.exports = {
   testTimeout: 60000,
   // The default is one less than the core count, so one worker on two cores.
   maxWorkers: Math.max(2, availableParallelism() - 1),
+  // A worker's heap grows with each whole-app file, and a large one misses Jest's 500 ms exit timeout.
+  workerIdleMemoryLimit: '600MB',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     './test/helpers/setupJest.ts',
