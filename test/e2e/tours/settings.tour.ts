@@ -30,6 +30,9 @@ test('Settings and reminders', async ({ page, checkScreen }) => {
     .scrollIntoViewIfNeeded();
   await checkScreen('settings-reminders-failed');
 
+  await pressButton(page, /^Your result/);
+  await checkScreen('settings-constitution');
+  await pressButton(page, 'Go back');
   await pressButton(page, /^Privacy/);
   await checkScreen('settings-privacy');
   await pressButton(page, 'Go back');
