@@ -20,12 +20,14 @@ export type ScreenChildren =
 
 interface Props {
   bottomClearance: number;
+  hidesFooterDivider?: boolean;
   children: ScreenChildren;
 }
 
 /** The scrolling part of a screen, with a divider wherever it passes under a header or footer. */
 export function ScreenContent({
   bottomClearance,
+  hidesFooterDivider,
   children,
 }: Props): ReactElement {
   const { horizontalPadding } = useScreenLayout();
@@ -63,7 +65,7 @@ export function ScreenContent({
         </ScrollView>
       )}
       {isScrolled && <Divider edge="top" />}
-      {hasOverflow && <Divider edge="bottom" />}
+      {hasOverflow && !hidesFooterDivider && <Divider edge="bottom" />}
     </View>
   );
 }

@@ -12,6 +12,7 @@ export interface StackScreenProps extends ScreenHeaderProps {
   background?: ReactNode;
   footer?: ReactNode;
   hidesNowPlaying?: boolean;
+  hidesFooterDivider?: boolean;
   /** A new value remounts the content, scrolled to the top. */
   contentKey?: string | number;
 }
@@ -22,6 +23,7 @@ export function StackScreen({
   background,
   footer,
   hidesNowPlaying,
+  hidesFooterDivider,
   contentKey,
   ...headerProps
 }: StackScreenProps): ReactElement {
@@ -36,6 +38,7 @@ export function StackScreen({
       </View>
       <ScreenContent
         key={contentKey}
+        hidesFooterDivider={hidesFooterDivider}
         bottomClearance={footer ? 0 : bottomInset}
       >
         {children}

@@ -50,7 +50,10 @@ export function TimerDial({ run, isTimeHidden }: Props): ReactElement {
   const nextBellText = describeNextBell(schedule, elapsedSec);
 
   const { width, height } = useWindowDimensions();
-  const ringSize = Math.min(width * 0.72, height * 0.37, MAX_RING_SIZE);
+  // A native Svg truncates a fractional size, which would clip the ring.
+  const ringSize = Math.floor(
+    Math.min(width * 0.72, height * 0.37, MAX_RING_SIZE),
+  );
   const fontSize = Math.round(ringSize * 0.2);
 
   const progress = useSharedValue(0);

@@ -53,6 +53,7 @@ export function TrackLayout({ track, footer, children }: Props): ReactElement {
   return (
     <PlayerScreen
       background={background}
+      hidesFooterDivider
       footer={<DeferredContent>{footer}</DeferredContent>}
     >
       {() => (

@@ -25,8 +25,11 @@ export function PacerFigure({ techniqueId, plan, run }: Props): ReactElement {
   const remainingSec = Math.max(1, Math.ceil(run.phaseRemainingMs / 1000));
 
   function updateSize({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A native Svg truncates a fractional size, which would clip the ring.
     setSize(
-      Math.max(MIN_SIZE, Math.min(layout.width, layout.height, MAX_SIZE)),
+      Math.floor(
+        Math.max(MIN_SIZE, Math.min(layout.width, layout.height, MAX_SIZE)),
+      ),
     );
   }
 
