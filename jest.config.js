@@ -15,6 +15,7 @@ module.exports = {
   roots: ['src', 'dev', 'scripts', 'test'],
   testMatch: ['**/*.test.{ts,tsx}'],
   testTimeout: 60000,
+  clearMocks: true,
   // The default is one less than the core count, so one worker on two cores.
   maxWorkers: Math.max(2, availableParallelism() - 1),
   // A worker's heap grows with each whole-app file, and a large one misses Jest's 500 ms exit timeout.
