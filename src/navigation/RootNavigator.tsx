@@ -28,6 +28,7 @@ import { PrivacyScreen } from '../screens/settings/PrivacyScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { TimerScreen } from '../screens/timer/TimerScreen';
 import { UnlockScreen } from '../screens/unlock/UnlockScreen';
+import { UnlockToast } from '../screens/unlock/UnlockToast';
 import { CheckinScreen } from '../screens/vikriti/CheckinScreen';
 import { CheckinHistoryScreen } from '../screens/vikriti/CheckinHistoryScreen';
 import { CheckinQuestionsScreen } from '../screens/vikriti/CheckinQuestionsScreen';
@@ -104,6 +105,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="Licences" component={LicencesScreen} />
       </Stack.Navigator>
+      <UnlockToast />
     </NavigationContainer>
   );
 }

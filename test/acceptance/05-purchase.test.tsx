@@ -55,6 +55,15 @@ describe('Acceptance check 5: purchase', () => {
     expectVisibleText('Weekly check-in');
   });
 
+  it('announces an approval that arrives on another screen', async () => {
+    const { billing } = await buyFromCheckin('awaitingApproval');
+    await pressButton('Go back');
+
+    await act(async () => billing.approvePurchase());
+
+    expectVisibleText('Sandhya Lifetime is yours');
+  });
+
   it('shows no error after cancelling', async () => {
     await buyFromCheckin('cancelled');
 

@@ -5,7 +5,6 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { LinkCard } from '../../components/LinkCard';
 import { CoverScreen } from '../../components/screen/CoverScreen';
-import { showToast } from '../../components/ToastHost';
 import { useAppSelector } from '../../store/hooks';
 import { selectHasCheckins } from '../../store/selectors/checkins';
 import { selectLifetimeUnlocked } from '../../store/selectors/profile';
@@ -43,7 +42,6 @@ export function UnlockScreen({
 
   useEffect(() => {
     if (lifetimeUnlocked && isFocused && destination) {
-      showToast('Sandhya Lifetime is yours');
       const createAction =
         destination.name === 'Tabs' ? StackActions.popTo : StackActions.replace;
       navigation.dispatch(createAction(destination.name, destination.params));
