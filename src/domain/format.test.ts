@@ -31,10 +31,10 @@ it.each([
 });
 
 it.each([
-  [0, 0, '12 am'],
-  [12, 0, '12 pm'],
+  [0, undefined, '12 am'],
+  [12, 0, '12:00 pm'],
   [21, 5, '9:05 pm'],
-])('formats hour %i and minute %i as "%s"', (hour, minute, expectedText) => {
+])('formats hour %i and minute %s as "%s"', (hour, minute, expectedText) => {
   expect(formatWallTime(hour, minute)).toBe(expectedText);
 });
 

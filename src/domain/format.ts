@@ -37,9 +37,9 @@ export function formatTimecode(durationSec: number): string {
     : `${hours}:${padTwoDigits(minutes)}:${seconds}`;
 }
 
-/** "6 am", "9:30 pm". */
-export function formatWallTime(hour: number, minute = 0): string {
-  const minuteText = minute === 0 ? '' : `:${padTwoDigits(minute)}`;
+/** "9:00 pm", or "9 pm" without `minute`. */
+export function formatWallTime(hour: number, minute?: number): string {
+  const minuteText = minute === undefined ? '' : `:${padTwoDigits(minute)}`;
   return `${hour % 12 || 12}${minuteText} ${hour < 12 ? 'am' : 'pm'}`;
 }
 

@@ -42,7 +42,7 @@ export function LaunchGate({ children }: Props): ReactElement {
       )}
       {status === 'newerSchema' && (
         <StatusMessage
-          subject="downloads"
+          subject="privacy"
           title="Please update Sandhya"
           message="Your records were saved by a newer version of the app. They are safe, and will open after you update."
         />
