@@ -2,6 +2,7 @@ import { addCalendarDays, listDates } from '../../src/domain/localDate';
 import type { Clock } from '../../src/services/Clock';
 import { SCHEMA_VERSION } from '../../src/store/persistence/database';
 import { FIXED_KEYS, getCheckinKey } from '../../src/store/persistence/keys';
+import { filterRecentKeys } from '../../src/store/persistence/recentKeys';
 import { createCheckins } from './checkins';
 import { createDailyRecords, SESSIONS_PER_DAY } from './dailyRecords';
 import { createLifetimeProfile, createProfile } from './profile';
@@ -54,6 +55,7 @@ export function createScenarioRecords(
   return {
     ...records,
     [FIXED_KEYS.profile]: profile,
+    [FIXED_KEYS.recentKeys]: filterRecentKeys(Object.keys(records)),
     [FIXED_KEYS.schemaVersion]: SCHEMA_VERSION,
   };
 }

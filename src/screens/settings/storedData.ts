@@ -78,7 +78,7 @@ export const STORED_DATA_GROUPS: readonly StoredDataGroup[] = [
     icon: IconDatabase,
     title: 'Housekeeping',
     detail:
-      'A random profile number, the version of your records, and any damaged record, kept as it was.',
-    keyNames: ['profile', 'schemaVersion', 'invalid'],
+      'A random profile number, the version of your records, an index of the newest ones, and any damaged record, kept as it was.',
+    keyNames: ['profile', 'schemaVersion', 'recentKeys', 'invalid'],
   },
 ];

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { KeyValueStorage } from '../../services/KeyValueStorage';
 import { FIXED_KEYS, KEY_PREFIXES } from './keys';
+import { filterRecentKeys, recentKeysSchema } from './recentKeys';
 import { createTaskQueue } from '../../services/taskQueue';
 
 export const SCHEMA_VERSION = 1;
@@ -23,6 +24,11 @@ export interface Database {
   /** One batch, in the order of `keys`, without missing or invalid records. */
   readRecords<Value>(
     keys: string[],
+    schema: RecordSchema<Value>,
+  ): Promise<Value[]>;
+  /** The newest few records under `prefix`, without listing keys. */
+  readRecentRecords<Value>(
+    prefix: string,
     schema: RecordSchema<Value>,
   ): Promise<Value[]>;
   /** Newest first. */
@@ -62,6 +68,14 @@ export function createDatabase(storage: KeyValueStorage): Database {
     return records;
   }
 
+  async function readRecentKeys(): Promise<string[]> {
+    const [keys = []] = await readRecords(
+      [FIXED_KEYS.recentKeys],
+      recentKeysSchema,
+    );
+    return keys;
+  }
+
   const writer: Writer = {
     async writeRecords(records) {
       const entries: Record<string, string> = {
@@ -75,6 +89,12 @@ export function createDatabase(storage: KeyValueStorage): Database {
           entries[`${KEY_PREFIXES.invalid}${key}`] = invalidText;
         }
       }
+      const indexedKeys = filterRecentKeys(Object.keys(records));
+      if (indexedKeys.length > 0) {
+        entries[FIXED_KEYS.recentKeys] = JSON.stringify(
+          filterRecentKeys([...indexedKeys, ...(await readRecentKeys())]),
+        );
+      }
       await storage.setMany(entries);
     },
     removeRecords: keys => storage.removeMany(keys),
@@ -85,6 +105,13 @@ export function createDatabase(storage: KeyValueStorage): Database {
     async readRecord(key, schema) {
       const [record] = await readRecords([key], schema);
       return record ?? null;
+    },
+    async readRecentRecords(prefix, schema) {
+      const keys = await readRecentKeys();
+      return readRecords(
+        keys.filter(key => key.startsWith(prefix)),
+        schema,
+      );
     },
     async listKeys(prefix) {
       const keys = await storage.getAllKeys();

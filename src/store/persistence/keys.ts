@@ -16,6 +16,8 @@ export const FIXED_KEYS = {
   unfinishedTimerSession: 'unfinishedTimerSession',
   downloads: 'downloads',
   episodePositions: 'episodePositions',
+  /** Lets a list show its first rows before every key is listed, which slows as records grow. */
+  recentKeys: 'recentKeys',
   shoppingTicks: 'shoppingTicks',
   /** Holds every draft, so that launch lists no keys and a save clears its draft in the same write. */
   draft: 'draft:journal',

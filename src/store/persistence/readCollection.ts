@@ -1,8 +1,6 @@
 import { splitIntoBatches } from './batches';
 import type { Database, RecordSchema } from './database';
 
-/** Enough rows to fill a screen. */
-const FIRST_BATCH_SIZE = 60;
 /** Validating a batch blocks the JavaScript thread; taps and saves run between batches. */
 const BATCH_SIZE = 200;
 
@@ -17,12 +15,8 @@ export async function readCollection<Value>(
   onBatch: (records: Value[]) => void,
 ): Promise<{ invalidCount: number }> {
   const keys = await database.runExclusive(() => database.listKeys(prefix));
-  const batches = [
-    keys.slice(0, FIRST_BATCH_SIZE),
-    ...splitIntoBatches(keys.slice(FIRST_BATCH_SIZE), BATCH_SIZE),
-  ];
   let validCount = 0;
-  for (const batch of batches) {
+  for (const batch of splitIntoBatches(keys, BATCH_SIZE)) {
     // Exclusive, so that a batch never delivers a record that was edited or deleted meanwhile.
     await database.runExclusive(async () => {
       const records = await database.readRecords(batch, schema);

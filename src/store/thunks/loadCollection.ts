@@ -17,16 +17,22 @@ export function loadCollection<Item>(
     if (status === 'loading' || status === 'loaded') {
       return;
     }
+
+    function addBatch(records: Item[]): void {
+      onBatch?.(records);
+      dispatch(actions.recordsUpserted(records));
+    }
+
     dispatch(actions.statusChanged('loading'));
     try {
+      await database.runExclusive(async () =>
+        addBatch(await database.readRecentRecords(keyPrefix, schema)),
+      );
       const result = await readCollection(
         database,
         keyPrefix,
         schema,
-        records => {
-          onBatch?.(records);
-          dispatch(actions.recordsUpserted(records));
-        },
+        addBatch,
       );
       dispatch(actions.loadCompleted(result));
     } catch {
