@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { IconComponent } from '../types/icon';
 
@@ -9,14 +9,10 @@ interface Props {
 }
 
 /** Decorative: the text or control beside it carries the meaning. */
-export function Icon({
-  icon: TablerIcon,
-  color,
-  size = 20,
-}: Props): ReactElement {
-  return (
+export const Icon = memo(
+  ({ icon: TablerIcon, color, size = 20 }: Props): ReactElement => (
     <View aria-hidden>
       <TablerIcon size={size} color={color} strokeWidth={1.9} />
     </View>
-  );
-}
+  ),
+);

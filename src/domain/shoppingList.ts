@@ -44,7 +44,7 @@ export function getShoppingList(recipes: readonly Recipe[]): ShoppingItem[] {
     )
     .filter(({ name }) => !/\bwater$/.test(name));
   const namesByStem = new Map(uses.map(({ stem, name }) => [stem, name]));
-  return Array.from(namesByStem, ([stem, name]) => {
+  const items = Array.from(namesByStem, ([stem, name]) => {
     const itemUses = uses.filter(use => use.stem === stem);
     return {
       name,
@@ -53,5 +53,9 @@ export function getShoppingList(recipes: readonly Recipe[]): ShoppingItem[] {
       cupQuantity: sumQuantities(itemUses.map(use => use.cupQuantity)),
       recipeTitles: itemUses.map(use => use.recipeTitle),
     };
-  }).sort((left, right) => left.name.localeCompare(right.name));
+  });
+  // `localeCompare` loads the platform's collator, which takes longer than a frame.
+  return items.sort((left, right) =>
+    left.name.toLowerCase() < right.name.toLowerCase() ? -1 : 1,
+  );
 }

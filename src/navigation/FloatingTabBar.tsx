@@ -8,6 +8,7 @@ import IconSunHigh from '@tabler/icons-react-native/IconSunHigh';
 import IconYoga from '@tabler/icons-react-native/IconYoga';
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DeferredContent } from '../components/DeferredContent';
 import { GradientFill } from '../components/GradientFill';
 import { NowPlayingBar } from '../components/NowPlayingBar';
 import { useScreenLayout } from '../hooks/useScreenLayout';
@@ -63,7 +64,11 @@ export function FloatingTabBar({
         opacities={FADE_OPACITIES}
         direction="vertical"
       />
-      {trackId !== null && <NowPlayingBar trackId={trackId} />}
+      {trackId !== null && (
+        <DeferredContent>
+          <NowPlayingBar trackId={trackId} />
+        </DeferredContent>
+      )}
       <View style={styles.barWithButton}>
         <View
           role="tablist"

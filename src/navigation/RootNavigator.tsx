@@ -37,6 +37,7 @@ import { ShoppingListScreen } from '../screens/whyToday/ShoppingListScreen';
 import { WhyTodayScreen } from '../screens/whyToday/WhyTodayScreen';
 import { useAppSelector } from '../store/hooks';
 import type { RootStackParamList } from '../types/routes';
+import { renderScreenLayout } from './FirstFrameProvider';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useReminderNavigation } from './useReminderNavigation';
@@ -58,6 +59,7 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer ref={navigationRef} theme={useNavigationTheme()}>
       <Stack.Navigator
         initialRouteName={hasCompletedWelcome ? 'Tabs' : 'Welcome'}
+        screenLayout={renderScreenLayout}
         screenOptions={{ headerShown: false }}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -27,8 +27,9 @@ async function openSettings(profile = createProfile()) {
   return services;
 }
 
-function pressReminder({ reminderScheduler }, moment) {
-  return act(async () => reminderScheduler.pressReminder(moment));
+async function pressReminder({ reminderScheduler }, moment) {
+  await act(async () => reminderScheduler.pressReminder(moment));
+  await advanceClock(0);
 }
 
 describe('Settings', () => {

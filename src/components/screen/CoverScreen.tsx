@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { darkTheme, gradients, onDarkColors } from '../../theme/colors';
 import { radii } from '../../theme/layout';
+import { AfterFirstFrame } from '../AfterFirstFrame';
 import { AppText } from '../AppText';
 import { ContentArtwork, type ArtworkItem } from '../ContentArtwork';
 import { GradientFill } from '../GradientFill';
@@ -46,7 +47,9 @@ export function CoverScreen({
                     { width: coverSize, height: coverSize },
                   ]}
                 >
-                  <ContentArtwork item={item} />
+                  <AfterFirstFrame>
+                    <ContentArtwork item={item} />
+                  </AfterFirstFrame>
                 </View>
               </View>
             ))}

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { sizes } from '../../theme/layout';
 import { AppText } from '../AppText';
-import { DeferredContent } from '../DeferredContent';
 import { HeroScreen } from './HeroScreen';
 
 interface Props {
@@ -40,18 +39,20 @@ export function DetailScreen({
       backdrop={backdrop}
       background={renderArtwork(topInset / (sizes.header + heightBelowHeader))}
       heroContent={<View style={{ height: heightBelowHeader }} />}
+      heading={
+        <View style={styles.heading}>
+          <AppText variant="overline">{overline}</AppText>
+          <AppText variant="screenTitle" role="heading">
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText variant="bodyMedium">{subtitle}</AppText>
+          )}
+          <AppText>{summary}</AppText>
+        </View>
+      }
     >
-      <View style={styles.heading}>
-        <AppText variant="overline">{overline}</AppText>
-        <AppText variant="screenTitle" role="heading">
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <AppText variant="bodyMedium">{subtitle}</AppText>
-        )}
-        <AppText>{summary}</AppText>
-      </View>
-      <DeferredContent>{children}</DeferredContent>
+      {children}
     </HeroScreen>
   );
 }

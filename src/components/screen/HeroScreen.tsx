@@ -5,6 +5,7 @@ import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { gradients, onDarkColors } from '../../theme/colors';
 import { radii, sizes, spacing } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
+import { AfterFirstFrame } from '../AfterFirstFrame';
 import { Divider } from '../Divider';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame } from './ScreenFrame';
@@ -20,6 +21,8 @@ interface Props {
   background: ReactNode;
   /** Sets the hero's height. */
   heroContent: ReactNode;
+  /** Below the hero. Unlike `children`, it is part of the first frame. */
+  heading?: ReactNode;
   /** How far the first child overlaps the hero. */
   overlap?: number;
   footer?: ReactNode;
@@ -48,6 +51,7 @@ export function HeroScreen({
   backdrop,
   background,
   heroContent,
+  heading,
   overlap = -spacing.sectionGap,
   footer,
   scrollRef,
@@ -134,7 +138,8 @@ export function HeroScreen({
             },
           ]}
         >
-          {children}
+          {heading}
+          <AfterFirstFrame>{children}</AfterFirstFrame>{' '}
         </View>
       </ScrollView>
       <View>

@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { spacing } from '../../theme/layout';
+import { AfterFirstFrame } from '../AfterFirstFrame';
 import { Divider } from '../Divider';
 
 export type ScrollProps = Pick<
@@ -52,18 +53,22 @@ export function ScreenContent({
 
   return (
     <View style={styles.viewport}>
-      {isList ? (
-        children(scrollProps)
-      ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          onLayout={event => setViewportHeight(event.nativeEvent.layout.height)}
-          onContentSizeChange={(_width, height) => setContentHeight(height)}
-          {...scrollProps}
-        >
-          {children}
-        </ScrollView>
-      )}
+      <AfterFirstFrame>
+        {isList ? (
+          children(scrollProps)
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            onLayout={event =>
+              setViewportHeight(event.nativeEvent.layout.height)
+            }
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
+            {...scrollProps}
+          >
+            {children}
+          </ScrollView>
+        )}
+      </AfterFirstFrame>
       {isScrolled && <Divider edge="top" />}
       {hasOverflow && !hidesFooterDivider && <Divider edge="bottom" />}
     </View>

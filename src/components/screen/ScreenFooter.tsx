@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useAppSelector } from '../../store/hooks';
 import { selectNowPlayingTrackId } from '../../store/selectors/playback';
+import { DeferredContent } from '../DeferredContent';
 import { NowPlayingBar } from '../NowPlayingBar';
 
 interface Props {
@@ -28,7 +29,11 @@ export function ScreenFooter({
         { paddingHorizontal: horizontalPadding, paddingBottom: bottomInset },
       ]}
     >
-      {showsNowPlaying && <NowPlayingBar trackId={trackId} />}
+      {showsNowPlaying && (
+        <DeferredContent>
+          <NowPlayingBar trackId={trackId} />
+        </DeferredContent>
+      )}
       {children}
     </View>
   );

@@ -35,7 +35,7 @@ export function Timeline<Item extends { id: string; localDate: LocalDate }>({
       ref={listRef}
       data={records}
       initialNumToRender={7}
-      windowSize={7}
+      windowSize={5}
       // Android would detach, and so blur, a search field in the header.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { AppText } from '../../components/AppText';
-import { DeferredContent } from '../../components/DeferredContent';
 import { GradientCard } from '../../components/GradientCard';
 import { StackScreen } from '../../components/screen/StackScreen';
 import { Section } from '../../components/Section';
@@ -32,24 +31,23 @@ export function GuideScreen(): ReactElement {
           Read in order or dip in. Each chapter takes a few minutes.
         </AppText>
       </GradientCard>
-      <DeferredContent>
-        {PARTS.map(({ title, chapters }) => (
-          <Section
-            key={title}
-            title={title}
-            accessory={
-              <AppText variant="detail">
-                {formatCount(chapters.length, 'chapter')}
-              </AppText>
-            }
-          >
-            {chapters.map(chapter => (
-              <ChapterCard key={chapter.id} chapter={chapter} />
-            ))}
-          </Section>
-        ))}
-        <SourcesLink />
-      </DeferredContent>
+
+      {PARTS.map(({ title, chapters }) => (
+        <Section
+          key={title}
+          title={title}
+          accessory={
+            <AppText variant="detail">
+              {formatCount(chapters.length, 'chapter')}
+            </AppText>
+          }
+        >
+          {chapters.map(chapter => (
+            <ChapterCard key={chapter.id} chapter={chapter} />
+          ))}
+        </Section>
+      ))}
+      <SourcesLink />
     </StackScreen>
   );
 }

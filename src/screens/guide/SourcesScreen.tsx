@@ -4,7 +4,6 @@ import { catalog } from '../../catalog';
 import { getItem } from '../../catalog/queries';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { DeferredContent } from '../../components/DeferredContent';
 import { Divider } from '../../components/Divider';
 import { ResultScreen } from '../../components/screen/ResultScreen';
 import { Section } from '../../components/Section';
@@ -62,20 +61,19 @@ export function SourcesScreen({ route }: ScreenProps<'Sources'>): ReactElement {
           with Sandhya, and nothing here is medical advice.
         </AppText>
       </Card>
-      <DeferredContent>
-        {groups.map(({ title, sources }) => (
-          <Section key={title} title={title}>
-            <Card>
-              {sources.map((source, index) => (
-                <Fragment key={source.id}>
-                  {index > 0 && <Divider />}
-                  <SourceRow source={source} />
-                </Fragment>
-              ))}
-            </Card>
-          </Section>
-        ))}
-      </DeferredContent>
+
+      {groups.map(({ title, sources }) => (
+        <Section key={title} title={title}>
+          <Card>
+            {sources.map((source, index) => (
+              <Fragment key={source.id}>
+                {index > 0 && <Divider />}
+                <SourceRow source={source} />
+              </Fragment>
+            ))}
+          </Card>
+        </Section>
+      ))}
     </ResultScreen>
   );
 }

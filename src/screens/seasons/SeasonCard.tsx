@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { catalog } from '../../catalog';
 import { AppText } from '../../components/AppText';
-import { DeferredContent } from '../../components/DeferredContent';
 import { SeasonLandscape } from '../../components/illustrations/landscapes/SeasonLandscape';
 import { TodaysMoon } from '../../components/TodaysMoon';
 import { formatList } from '../../domain/format';
@@ -40,13 +39,12 @@ export function SeasonCard({ season }: Props): ReactElement {
 
   return (
     <View style={[styles.card, isDark && styles.darkCard]}>
-      <DeferredContent>
-        <SeasonLandscape
-          season={season}
-          timeOfDay={isCurrent ? timeOfDay : 'midday'}
-          landHeight={LAND_HEIGHT}
-        />
-      </DeferredContent>
+      <SeasonLandscape
+        season={season}
+        timeOfDay={isCurrent ? timeOfDay : 'midday'}
+        landHeight={LAND_HEIGHT}
+      />
+
       <View style={styles.row}>
         <View style={styles.titles}>
           <AppText variant="overline" color={onDarkColors.accent}>

@@ -2,7 +2,6 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getSeasonName } from '../../catalog/queries';
 import { AppText } from '../../components/AppText';
-import { DeferredContent } from '../../components/DeferredContent';
 import { SeasonThumbnail } from '../../components/illustrations/landscapes/SeasonThumbnail';
 import { Touchable } from '../../components/Touchable';
 import { onDarkColors } from '../../theme/colors';
@@ -41,9 +40,8 @@ export const SeasonOption = memo(
           <View
             style={[styles.thumbnail, { backgroundColor: colors.surfaceMuted }]}
           >
-            <DeferredContent>
-              <SeasonThumbnail season={season} />
-            </DeferredContent>
+            <SeasonThumbnail season={season} />
+
             {isCurrent && (
               <View aria-hidden style={styles.badge}>
                 <AppText

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { getItem, getSeasonName } from '../../catalog/queries';
 import { Cautions } from '../../components/Cautions';
-import { DeferredContent } from '../../components/DeferredContent';
 import { NumberedSteps } from '../../components/NumberedSteps';
 import { DetailScreen } from '../../components/screen/DetailScreen';
 import { Section } from '../../components/Section';
@@ -31,9 +30,7 @@ export function SeasonPracticeScreen({
   return (
     <DetailScreen
       renderArtwork={() => (
-        <DeferredContent>
-          <PracticeArtwork practice={practice} season={season} />
-        </DeferredContent>
+        <PracticeArtwork practice={practice} season={season} />
       )}
       backdrop="dark"
       overline={`${getSeasonName(season)} · ${formatList(timeNames)}`}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { DeferredContent } from '../../components/DeferredContent';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import { radii } from '../../theme/layout';
@@ -47,7 +48,11 @@ export function SoundTile({
           { borderColor: isSelected ? colors.primary : colors.background },
         ]}
       >
-        <View style={styles.artwork}>{children}</View>
+        <View
+          style={[styles.artwork, { backgroundColor: colors.surfaceMuted }]}
+        >
+          <DeferredContent>{children}</DeferredContent>
+        </View>
         {badgeIcon && (
           <View style={[styles.badge, { backgroundColor: colors.surface }]}>
             <Icon

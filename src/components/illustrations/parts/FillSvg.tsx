@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { type SvgProps } from 'react-native-svg';
+import { AfterFirstFrame } from '../../AfterFirstFrame';
 
 type FillSvgProps = Pick<
   SvgProps,
@@ -16,7 +17,9 @@ export function FillSvg({
       aria-hidden
       style={[StyleSheet.absoluteFill, styles.container, { backgroundColor }]}
     >
-      <Svg width="100%" height="100%" {...svgProps} />
+      <AfterFirstFrame>
+        <Svg width="100%" height="100%" {...svgProps} />
+      </AfterFirstFrame>
     </View>
   );
 }

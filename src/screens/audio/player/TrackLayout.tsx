@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { DeferredContent } from '../../../components/DeferredContent';
+import { AfterFirstFrame } from '../../../components/AfterFirstFrame';
 import { GradientFill } from '../../../components/GradientFill';
 import { Scene } from '../../../components/illustrations/scenes/Scene';
 import { PlayerScreen } from '../../../components/player/PlayerScreen';
@@ -54,47 +54,45 @@ export function TrackLayout({ track, footer, children }: Props): ReactElement {
     <PlayerScreen
       background={background}
       hidesFooterDivider
-      footer={<DeferredContent>{footer}</DeferredContent>}
+      footer={<AfterFirstFrame>{footer}</AfterFirstFrame>}
     >
       {() => (
-        <DeferredContent>
-          <ScrollView
-            bounces={false}
-            overScrollMode="never"
-            contentContainerStyle={styles.content}
+        <ScrollView
+          bounces={false}
+          overScrollMode="never"
+          contentContainerStyle={styles.content}
+        >
+          <View
+            onLayout={event => setFreeHeight(event.nativeEvent.layout.height)}
+            style={styles.coverSpace}
           >
-            <View
-              onLayout={event => setFreeHeight(event.nativeEvent.layout.height)}
-              style={styles.coverSpace}
+            <Svg
+              aria-hidden
+              width="100%"
+              height={CURVE_HEIGHT}
+              viewBox="0 0 100 10"
+              preserveAspectRatio="none"
             >
-              <Svg
-                aria-hidden
-                width="100%"
-                height={CURVE_HEIGHT}
-                viewBox="0 0 100 10"
-                preserveAspectRatio="none"
-              >
-                <Path
-                  d="M0 6C22 9 52 -3 100 2V11H0Z"
-                  fill={color}
-                  fillOpacity={0.45}
-                />
-                <Path d="M0 2C34 -1 58 13 100 6V11H0Z" fill={color} />
-              </Svg>
-            </View>
-            <View
-              style={[
-                styles.panel,
-                {
-                  backgroundColor: color,
-                  paddingHorizontal: horizontalPadding,
-                },
-              ]}
-            >
-              {children}
-            </View>
-          </ScrollView>
-        </DeferredContent>
+              <Path
+                d="M0 6C22 9 52 -3 100 2V11H0Z"
+                fill={color}
+                fillOpacity={0.45}
+              />
+              <Path d="M0 2C34 -1 58 13 100 6V11H0Z" fill={color} />
+            </Svg>
+          </View>
+          <View
+            style={[
+              styles.panel,
+              {
+                backgroundColor: color,
+                paddingHorizontal: horizontalPadding,
+              },
+            ]}
+          >
+            {children}
+          </View>
+        </ScrollView>
       )}
     </PlayerScreen>
   );
