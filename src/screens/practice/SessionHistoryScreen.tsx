@@ -9,7 +9,10 @@ import { LoadFailure } from '../../components/timeline/LoadFailure';
 import { Timeline } from '../../components/timeline/Timeline';
 import { formatCount } from '../../domain/format';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectNotesBySessionId } from '../../store/selectors/journal';
+import {
+  selectListableSessions,
+  selectNotesBySessionId,
+} from '../../store/selectors/journal';
 import { loadJournal } from '../../store/thunks/journal';
 import { loadSessions } from '../../store/thunks/sessions';
 import { spacing } from '../../theme/layout';
@@ -20,15 +23,15 @@ export function SessionHistoryScreen({
   navigation,
 }: ScreenProps<'SessionHistory'>): ReactElement {
   const dispatch = useAppDispatch();
-  const { status, records, invalidCount } = useAppSelector(
-    state => state.sessions,
-  );
+  const { status, invalidCount } = useAppSelector(state => state.sessions);
+  const sessions = useAppSelector(selectListableSessions);
   const journalStatus = useAppSelector(state => state.journal.status);
   const notesBySessionId = useAppSelector(selectNotesBySessionId);
+  const isLoading = status === 'loading' || journalStatus === 'loading';
 
   const loadHistory = useCallback(() => {
-    dispatch(loadSessions());
     dispatch(loadJournal());
+    dispatch(loadSessions());
   }, [dispatch]);
   useEffect(loadHistory, [loadHistory]);
 
@@ -62,7 +65,7 @@ export function SessionHistoryScreen({
     <StackScreen title="Past sessions">
       {scrollProps => (
         <Timeline
-          records={records}
+          records={sessions}
           renderRecord={session => (
             <SessionRow
               session={session}
@@ -72,9 +75,11 @@ export function SessionHistoryScreen({
           )}
           {...scrollProps}
           ListHeaderComponent={header}
-          ListEmptyComponent={status === 'loaded' ? emptyMessage : null}
+          ListEmptyComponent={
+            status === 'loaded' && !isLoading ? emptyMessage : null
+          }
           ListFooterComponent={
-            status === 'loading' ? (
+            isLoading ? (
               <LoadingIndicator label="Opening your sessions" />
             ) : null
           }
