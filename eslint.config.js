@@ -77,6 +77,8 @@ module.exports = [
     ignores: TEST_FILES,
     rules: {
       'react-native/no-color-literals': 'error',
+      // Text outside a Text component renders in the browser but is an error on a phone.
+      'react-native/no-raw-text': ['error', { skip: ['AppText'] }],
       'no-restricted-globals': ['error', '__DEV__', 'window', 'document'],
       'import-x/no-restricted-paths': [
         'error',

@@ -139,7 +139,7 @@ export function HeroScreen({
           ]}
         >
           {heading}
-          <AfterFirstFrame>{children}</AfterFirstFrame>{' '}
+          <AfterFirstFrame>{children}</AfterFirstFrame>
         </View>
       </ScrollView>
       <View>
