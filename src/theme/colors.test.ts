@@ -1,5 +1,12 @@
 import { getContrastRatio } from '../../test/helpers/getContrastRatio';
-import { darkTheme, gradients, lightTheme, onDarkColors } from './colors';
+import { mixColors } from '../components/illustrations/parts/mixColors';
+import {
+  darkTheme,
+  gradients,
+  lightTheme,
+  onDarkColors,
+  playerTheme,
+} from './colors';
 
 function listPairsBelow(minRatio, foregrounds, backgrounds) {
   return foregrounds.flatMap(foreground =>
@@ -104,3 +111,24 @@ it('has legible labels on the highlight colour', () => {
     getContrastRatio(onDarkColors.onHighlight, onDarkColors.highlight),
   ).toBeGreaterThanOrEqual(4.5);
 });
+
+it.each(['surface', 'primaryTint'])(
+  "has legible text on the player's translucent white %s",
+  tokenName => {
+    const { colors } = playerTheme;
+    const opacity = parseFloat(
+      colors[tokenName].replace('rgba(255, 255, 255, ', ''),
+    );
+    const backgrounds = gradients.player.map(color =>
+      mixColors(color, '#FFFFFF', opacity),
+    );
+
+    expect(
+      listPairsBelow(
+        4.5,
+        [colors.textPrimary, colors.textBody, colors.textMuted, colors.primary],
+        backgrounds,
+      ),
+    ).toEqual([]);
+  },
+);
