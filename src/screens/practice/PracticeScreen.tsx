@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import IconHistory from '@tabler/icons-react-native/IconHistory';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { TabScreen } from '../../components/screen/TabScreen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -15,12 +15,20 @@ const SECTIONS = [
   { value: 'guided', label: 'Guided' },
 ] as const;
 
+const CONTENT_BY_SECTION = {
+  pranayama: <TechniqueList />,
+  timer: <TimerSetup />,
+  guided: <GuidedList />,
+};
+
 export function PracticeScreen({
   navigation,
   route,
 }: BottomTabScreenProps<TabParamList, 'Practice'>): ReactElement {
   const rootNavigation = useAppNavigation();
   const selectedSection = route.params?.section ?? 'pranayama';
+  // The segment answers the tap first; its section follows in a background render.
+  const shownSection = useDeferredValue(selectedSection);
   return (
     <TabScreen
       title="Practice"
@@ -36,9 +44,7 @@ export function PracticeScreen({
         selectedValue={selectedSection}
         onSelect={section => navigation.setParams({ section })}
       />
-      {selectedSection === 'pranayama' && <TechniqueList />}
-      {selectedSection === 'timer' && <TimerSetup />}
-      {selectedSection === 'guided' && <GuidedList />}
+      {CONTENT_BY_SECTION[shownSection]}
     </TabScreen>
   );
 }
