@@ -8,7 +8,7 @@ import {
 } from '../store/selectors/profile';
 import { DOSHAS, type Season } from '../types/ayurveda';
 import { DOSHA_ICONS } from './doshaIcons';
-import { ListRow } from './ListRow';
+import { DoshaRow } from './DoshaRow';
 import { Notice } from './Notice';
 
 interface Props {
@@ -32,10 +32,9 @@ export function SeasonDoshaEffects({ season }: Props): ReactElement {
   return (
     <>
       {DOSHAS.map(dosha => (
-        <ListRow
+        <DoshaRow
           key={dosha}
-          icon={DOSHA_ICONS[dosha]}
-          tone={dosha}
+          dosha={dosha}
           title={`${getDoshaName(dosha)} ${TREND_PHRASES[doshas[dosha].trend]}`}
           detail={doshas[dosha].effect}
         />

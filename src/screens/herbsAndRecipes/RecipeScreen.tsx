@@ -2,16 +2,15 @@ import IconBasket from '@tabler/icons-react-native/IconBasket';
 import IconClock from '@tabler/icons-react-native/IconClock';
 import IconUsers from '@tabler/icons-react-native/IconUsers';
 import type { ReactElement } from 'react';
-import { getDoshaName, getItem } from '../../catalog/queries';
+import { getItem } from '../../catalog/queries';
 import { AccessGate } from '../../components/AccessGate';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Cautions } from '../../components/Cautions';
 import { ContentCard } from '../../components/ContentCard';
-import { DOSHA_ICONS } from '../../components/doshaIcons';
+import { DoshaRow } from '../../components/DoshaRow';
 import { FactRow } from '../../components/FactRow';
 import { RecipeArtwork } from '../../components/illustrations/recipes/RecipeArtwork';
-import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { NumberedSteps } from '../../components/NumberedSteps';
 import { DetailScreen } from '../../components/screen/DetailScreen';
@@ -75,13 +74,7 @@ export function RecipeScreen({ route }: ScreenProps<'Recipe'>): ReactElement {
           <AppText>{`Of the six tastes, this dish is ${formatList(recipe.tastes)}.${recipe.tastes.includes('sweet') ? ' In Ayurveda, sweet includes grains, milk and ghee.' : ''}`}</AppText>
           <Card>
             {recipe.doshaNotes.map(({ dosha, text }) => (
-              <ListRow
-                key={dosha}
-                icon={DOSHA_ICONS[dosha]}
-                tone={dosha}
-                title={getDoshaName(dosha)}
-                detail={text}
-              />
+              <DoshaRow key={dosha} dosha={dosha} detail={text} />
             ))}
           </Card>
         </Section>

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { getDoshaName } from '../../../catalog/queries';
 import { DOSHAS, type Dosha } from '../../../types/ayurveda';
-import { DOSHA_ICONS } from '../../doshaIcons';
-import { ListRow } from '../../ListRow';
+import { DoshaRow } from '../../DoshaRow';
 
 interface Props {
   describeDosha(dosha: Dosha): string;
@@ -12,13 +10,7 @@ export function DoshaLegend({ describeDosha }: Props): ReactElement {
   return (
     <>
       {DOSHAS.map(dosha => (
-        <ListRow
-          key={dosha}
-          icon={DOSHA_ICONS[dosha]}
-          tone={dosha}
-          title={getDoshaName(dosha)}
-          detail={describeDosha(dosha)}
-        />
+        <DoshaRow key={dosha} dosha={dosha} detail={describeDosha(dosha)} />
       ))}
     </>
   );
