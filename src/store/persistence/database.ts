@@ -68,12 +68,16 @@ export function createDatabase(storage: KeyValueStorage): Database {
     return records;
   }
 
+  async function readRecord<Value>(
+    key: string,
+    schema: RecordSchema<Value>,
+  ): Promise<Value | null> {
+    const [record] = await readRecords([key], schema);
+    return record ?? null;
+  }
+
   async function readRecentKeys(): Promise<string[]> {
-    const [keys = []] = await readRecords(
-      [FIXED_KEYS.recentKeys],
-      recentKeysSchema,
-    );
-    return keys;
+    return (await readRecord(FIXED_KEYS.recentKeys, recentKeysSchema)) ?? [];
   }
 
   const writer: Writer = {
@@ -102,10 +106,7 @@ export function createDatabase(storage: KeyValueStorage): Database {
 
   return {
     readRecords,
-    async readRecord(key, schema) {
-      const [record] = await readRecords([key], schema);
-      return record ?? null;
-    },
+    readRecord,
     async readRecentRecords(prefix, schema) {
       const keys = await readRecentKeys();
       return readRecords(
