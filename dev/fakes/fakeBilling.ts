@@ -77,7 +77,7 @@ export function createFakeBilling(): FakeBilling {
     async finishPurchase() {
       billing.ownership = 'finished';
     },
-    reconcile: async () => reportOwnership(),
+    reconcileOwnership: async () => reportOwnership(),
     addOwnershipListener(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -24,7 +24,7 @@ export interface BillingService {
   restore(): Promise<RestoreResult>;
   /**
    * Finishes (App Store) or acknowledges (Play) a purchase. Call it after the
-   * unlock is stored: until then `reconcile` reports the purchase again.
+   * unlock is stored: until then `reconcileOwnership` reports the purchase again.
    */
   finishPurchase(purchaseToken: string): Promise<void>;
   /**
@@ -32,7 +32,7 @@ export interface BillingService {
    * purchase, `refunded` when the store definitely revoked it, and nothing for a
    * finished purchase or an error.
    */
-  reconcile(): Promise<void>;
+  reconcileOwnership(): Promise<void>;
   /** Returns the function that removes `listener`. */
   addOwnershipListener(listener: (event: OwnershipEvent) => void): () => void;
 }

@@ -61,7 +61,7 @@ export function syncWithDevice(): AppThunk {
   return async (dispatch, _getState, { billing }) => {
     await Promise.allSettled([
       dispatch(refreshCalendar()),
-      billing.reconcile(),
+      billing.reconcileOwnership(),
       dispatch(syncReminders()),
     ]);
   };

@@ -17,7 +17,7 @@ async function launchWithBilling(billingSettings, profile = createProfile()) {
     sendRequest: request => store.dispatch(sendStoreRequest(request)),
     getPurchaseState: () => selectPurchaseState(store.getState()),
     async reconcileOwnership() {
-      await services.billing.reconcile();
+      await services.billing.reconcileOwnership();
       await jest.advanceTimersByTimeAsync(0);
     },
   };

@@ -12,7 +12,7 @@ export interface Channel {
   options: AudioChannelOptions;
   attachVideo(video: VideoRef | null): void;
   setPlaying(isPlaying: boolean): void;
-  seek(positionSec: number): void;
+  seekToPosition(positionSec: number): void;
   setVolume(volume: number): void;
   getPositionSec(): Promise<number | null>;
   release(): void;
@@ -62,7 +62,7 @@ export function createChannel(options: AudioChannelOptions): Channel {
     getLoadedVideo()?.setVolume(volume);
   }
 
-  function seek(positionSec: number): void {
+  function seekToPosition(positionSec: number): void {
     startPositionSec = positionSec;
     commandAtMs = Date.now();
     getLoadedVideo()?.seek(positionSec);
@@ -77,7 +77,7 @@ export function createChannel(options: AudioChannelOptions): Channel {
   return {
     options,
     setPlaying,
-    seek,
+    seekToPosition,
     setVolume,
     emitEvent,
     attachVideo(nextVideo) {
@@ -103,7 +103,7 @@ export function createChannel(options: AudioChannelOptions): Channel {
       isLoaded = true;
       setVolume(volume);
       if (startPositionSec > 0) {
-        seek(startPositionSec);
+        seekToPosition(startPositionSec);
       }
       setPlaying(shouldPlay);
       emitEvent({ type: 'loaded' });

@@ -67,7 +67,7 @@ export function createNativeAudioPlayer(): AudioPlayer {
     play: channelId => channels.get(channelId)?.setPlaying(true),
     pause: channelId => channels.get(channelId)?.setPlaying(false),
     seek: (channelId, positionSec) =>
-      channels.get(channelId)?.seek(positionSec),
+      channels.get(channelId)?.seekToPosition(positionSec),
     setVolume: (channelId, volume) =>
       channels.get(channelId)?.setVolume(volume),
     getPositionSec: async channelId =>

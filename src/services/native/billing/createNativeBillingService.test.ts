@@ -261,7 +261,7 @@ describe('finishPurchase', () => {
   });
 });
 
-describe('reconcile', () => {
+describe('reconcileOwnership', () => {
   const GRANTED = { type: 'granted', purchaseToken: 'token-1' };
   const REFUNDED = { type: 'refunded' };
 
@@ -278,7 +278,7 @@ describe('reconcile', () => {
     nativeModule.queryPurchases.mockResolvedValue([...purchases]);
     const { service, events } = createService(platform);
 
-    await service.reconcile();
+    await service.reconcileOwnership();
 
     expect(events).toEqual(expected);
   });
@@ -287,7 +287,7 @@ describe('reconcile', () => {
     nativeModule.queryPurchases.mockRejectedValue(STORE_ERROR);
     const { service, events } = createService('android');
 
-    await service.reconcile();
+    await service.reconcileOwnership();
 
     expect(events).toEqual([]);
   });
@@ -296,7 +296,7 @@ describe('reconcile', () => {
     nativeModule.queryPurchases.mockReturnValue(UNSETTLED_PROMISE);
     const { service, events } = createService('android');
 
-    await awaitAfterDelay(service.reconcile(), 15_000);
+    await awaitAfterDelay(service.reconcileOwnership(), 15_000);
 
     expect(events).toEqual([]);
   });
@@ -305,7 +305,7 @@ describe('reconcile', () => {
     nativeModule.getDisplayPrice.mockRejectedValue(STORE_ERROR);
     const { service, events } = createService('android');
 
-    await service.reconcile();
+    await service.reconcileOwnership();
 
     expect(events).toEqual([]);
   });
@@ -315,7 +315,7 @@ describe('reconcile', () => {
     const { service, events } = createService('android');
     service.buy();
 
-    await service.reconcile();
+    await service.reconcileOwnership();
 
     expect(events).toEqual([]);
   });
@@ -326,7 +326,7 @@ describe('reconcile', () => {
       nativeModule.queryPurchases.mockResolvedValue([FINISHED]);
       delayNextEmptyQuery(1000);
       const { service, events } = createService('android');
-      const reconciliation = service.reconcile();
+      const reconciliation = service.reconcileOwnership();
 
       await service[methodName]();
       await awaitAfterDelay(reconciliation, 1000);
@@ -339,7 +339,7 @@ describe('reconcile', () => {
     const { service, events } = createService('android');
     await service.buy();
 
-    await service.reconcile();
+    await service.reconcileOwnership();
 
     expect(events).toEqual([REFUNDED]);
   });
@@ -366,7 +366,7 @@ describe('reconcile', () => {
     const { service, events, removeListener } = createService();
     removeListener();
 
-    await service.reconcile();
+    await service.reconcileOwnership();
 
     expect(events).toEqual([]);
   });

@@ -110,7 +110,7 @@ export function createNativeBillingService(productId: string): BillingService {
   }
 
   async function finishPurchase(purchaseToken: string): Promise<void> {
-    // After a failure the next `reconcile` reports the purchase again.
+    // After a failure the next `reconcileOwnership` reports the purchase again.
     await awaitStoreReply(
       NativeSandhyaBilling.finishPurchase(purchaseToken),
       QUERY_TIMEOUT_MS,
@@ -125,7 +125,7 @@ export function createNativeBillingService(productId: string): BillingService {
     return purchases.length === 0 && isStoreReachable();
   }
 
-  async function reconcile(): Promise<void> {
+  async function reconcileOwnership(): Promise<void> {
     const initialGrantCount = grantCount;
     const purchases = await queryPurchases();
     if (!purchases) {
@@ -151,7 +151,7 @@ export function createNativeBillingService(productId: string): BillingService {
 
   NativeSandhyaBilling.onPurchaseUpdated(async updatedProductId => {
     if (updatedProductId === productId) {
-      await reconcile();
+      await reconcileOwnership();
     }
   });
 
@@ -160,7 +160,7 @@ export function createNativeBillingService(productId: string): BillingService {
     buy,
     restore,
     finishPurchase,
-    reconcile,
+    reconcileOwnership,
     addOwnershipListener(listener) {
       listeners.add(listener);
       return () => {
