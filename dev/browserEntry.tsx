@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../src/App';
 import { systemClock } from '../src/services/native/systemClock';
 import { createBrowserServices } from './browser/createBrowserServices';
@@ -36,6 +37,9 @@ async function createPage(): Promise<ReactElement> {
     />
   );
 }
+
+// Detaches the inactive tabs, which is the default only on a phone.
+enableScreens();
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
 createPage().then(

@@ -24,6 +24,14 @@ body,
   display: flex;
   flex-direction: column;
   overflow: hidden;
+  /* As on a phone, only `selectable` text can be selected. */
+  user-select: none;
+}
+
+/* A phone keeps the layout of a covered screen, which `display: none` would discard. */
+#root [style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
 }
 
 * {
