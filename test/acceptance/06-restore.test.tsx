@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createTestServices } from '../helpers/createTestServices';
 import { pressButton } from '../helpers/interactions';
 import { launchApp } from '../helpers/renderApp';
@@ -27,5 +28,23 @@ describe('Acceptance check 6: restore', () => {
     await pressButton('Go back');
 
     expect(screen.getByLabelText('Check-in')).toBeOnTheScreen();
+  });
+
+  it('announces the unlock once', async () => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await restoreAfterReinstall();
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+      ['Sandhya Lifetime is yours'],
+    ]);
+  });
+
+  it('confirms a restore when the app is already unlocked', async () => {
+    await restoreAfterReinstall();
+
+    await pressButton(/^Restore purchase/);
+
+    expect(screen.getByText('Your purchase is restored')).toBeOnTheScreen();
   });
 });

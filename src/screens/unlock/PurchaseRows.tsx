@@ -19,7 +19,10 @@ export function PurchaseRows(): ReactElement {
   );
 
   async function restorePurchase(): Promise<void> {
-    if (await dispatch(sendStoreRequest('restore'))) {
+    const wasUnlocked = lifetimeUnlocked;
+    const isRestored = await dispatch(sendStoreRequest('restore'));
+    // UnlockToast announces a restore that unlocks.
+    if (isRestored && wasUnlocked) {
       showToast('Your purchase is restored');
     }
   }
