@@ -132,6 +132,24 @@ describe('cues', () => {
     ]);
   });
 
+  it('loads only the sounds that the technique plays', async () => {
+    const { audioPlayer } = await runSheetali(0);
+
+    expect([...audioPlayer.channels.keys()].sort()).toEqual([
+      'breath:exhale',
+      'breath:inhale',
+      'breath:rest',
+    ]);
+  });
+
+  it('loads the closing exhale for Bhramari, whose rounds end on a hum', async () => {
+    const { audioPlayer } = await openSetup('bhramari');
+
+    await pressButton('Begin');
+
+    expect([...audioPlayer.channels.keys()]).toContain('breath:exhale');
+  });
+
   it('announces each phase, and a set of strokes once', async () => {
     await openSetup('bhastrika');
     await pressControl('checkbox', /I have read these cautions/);

@@ -48,7 +48,7 @@ export function BreathPacer({
   const [openSheet, setOpenSheet] = useState<'cues' | 'steps' | null>(null);
   const run = useBreathRun(plan);
   const { isPaused, pauseSession, resumeSession } = run;
-  useBreathCues(run, settingsForm.settings);
+  useBreathCues(plan, run, settingsForm.settings);
   useScreenWakeLock(!isPaused);
   useRoundLogging({ session, plan, run, onFinish });
 

@@ -1,15 +1,21 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { breathCueAssets } from '../../../assets/audio';
-import type { BreathPhaseKind, PlannedPhase } from '../../../domain/breathPlan';
+import type {
+  BreathPhaseKind,
+  BreathPlan,
+  PlannedPhase,
+} from '../../../domain/breathPlan';
 import type { HapticPattern } from '../../../services/Haptics';
 import { useServices } from '../../../services/Services';
 import type { BreathSettings } from '../../../types/records';
 import type { ActiveBreathRun } from './useBreathRun';
 
+type SoundName = keyof typeof breathCueAssets;
+
 interface Cue {
-  soundName: keyof typeof breathCueAssets;
+  soundName: SoundName;
   hapticPattern: HapticPattern;
 }
 
@@ -23,28 +29,36 @@ const CUES: Record<BreathPhaseKind, Cue | null> = {
   strokeInhale: null,
 };
 
-function getChannelId(soundName: string): string {
+function getChannelId(soundName: SoundName): string {
   return `breath:${soundName}`;
 }
 
-const CHANNEL_IDS = Object.keys(breathCueAssets).map(getChannelId);
+/** Each sound needs its own native player. Any run starts with a rest and can end on a closing exhale. */
+function listSoundNames(plan: BreathPlan): SoundName[] {
+  const plannedNames = plan.phases.flatMap(
+    ({ kind }) => CUES[kind]?.soundName ?? [],
+  );
+  return [...new Set<SoundName>(['rest', 'exhale', ...plannedNames])];
+}
 
 /** Marks each phase, as it starts or resumes, with a sound, a haptic and an announcement. */
 export function useBreathCues(
+  plan: BreathPlan,
   { phase, isPaused, isFinished, pauseSession }: ActiveBreathRun,
   { playsSounds, playsHaptics }: BreathSettings,
 ): void {
   const { audioPlayer, haptics } = useServices();
   const isFocused = useIsFocused();
+  const soundNames = useMemo(() => listSoundNames(plan), [plan]);
 
   useEffect(() => {
     // A reminder can open a second player, which loads and releases the same channels.
     if (!playsSounds || !isFocused) {
       return undefined;
     }
-    for (const [soundName, source] of Object.entries(breathCueAssets)) {
+    for (const soundName of soundNames) {
       audioPlayer.load(getChannelId(soundName), {
-        source,
+        source: breathCueAssets[soundName],
         onEvent(event) {
           if (event.type === 'pausedBySystem') {
             pauseSession();
@@ -53,8 +67,8 @@ export function useBreathCues(
       });
     }
     return () =>
-      CHANNEL_IDS.forEach(channelId => audioPlayer.release(channelId));
-  }, [audioPlayer, playsSounds, isFocused, pauseSession]);
+      soundNames.forEach(name => audioPlayer.release(getChannelId(name)));
+  }, [audioPlayer, soundNames, playsSounds, isFocused, pauseSession]);
 
   const playCue = useEffectEvent(
     ({ kind, label, instruction, stroke }: PlannedPhase) => {
@@ -78,9 +92,9 @@ export function useBreathCues(
 
   useEffect(() => {
     if (isPaused) {
-      CHANNEL_IDS.forEach(channelId => audioPlayer.pause(channelId));
+      soundNames.forEach(name => audioPlayer.pause(getChannelId(name)));
     } else if (!isFinished) {
       playCue(phase);
     }
-  }, [audioPlayer, phase, isPaused, isFinished]);
+  }, [audioPlayer, soundNames, phase, isPaused, isFinished]);
 }
