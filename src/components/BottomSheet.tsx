@@ -6,7 +6,9 @@ import { useScreenLayout } from '../hooks/useScreenLayout';
 import { onDarkColors } from '../theme/colors';
 import { radii, sizes } from '../theme/layout';
 import { useTheme } from '../theme/useTheme';
+import { AfterFirstFrame } from './AfterFirstFrame';
 import { AppText } from './AppText';
+import { FirstFrameProvider } from './FirstFrameProvider';
 import { IconButton } from './IconButton';
 
 interface Props {
@@ -16,6 +18,7 @@ interface Props {
   children: ReactNode;
 }
 
+/** The backdrop starts to fade in one frame before the sheet mounts. */
 export function BottomSheet({
   isVisible,
   title,
@@ -45,31 +48,38 @@ export function BottomSheet({
         style={styles.backdrop}
         onAccessibilityEscape={onClose}
       >
-        <Pressable
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={onClose}
-          style={[styles.dismissArea, { minHeight: topInset + sizes.header }]}
-        />
-        <View style={[styles.sheet, { backgroundColor: colors.sheet }]}>
-          <View style={[styles.header, sidePadding]}>
-            <AppText variant="question" role="heading" style={styles.title}>
-              {title}
-            </AppText>
-            <IconButton icon={IconX} label="Close" onPress={onClose} />
-          </View>
-          <ScrollView
-            bounces={false}
-            contentContainerStyle={[
-              styles.content,
-              sidePadding,
-              { paddingBottom: bottomInset },
-            ]}
-          >
-            {children}
-          </ScrollView>
-        </View>
+        <FirstFrameProvider>
+          <AfterFirstFrame>
+            <Pressable
+              aria-hidden
+              accessible={false}
+              tabIndex={-1}
+              onPress={onClose}
+              style={[
+                styles.dismissArea,
+                { minHeight: topInset + sizes.header },
+              ]}
+            />
+            <View style={[styles.sheet, { backgroundColor: colors.sheet }]}>
+              <View style={[styles.header, sidePadding]}>
+                <AppText variant="question" role="heading" style={styles.title}>
+                  {title}
+                </AppText>
+                <IconButton icon={IconX} label="Close" onPress={onClose} />
+              </View>
+              <ScrollView
+                bounces={false}
+                contentContainerStyle={[
+                  styles.content,
+                  sidePadding,
+                  { paddingBottom: bottomInset },
+                ]}
+              >
+                {children}
+              </ScrollView>
+            </View>
+          </AfterFirstFrame>
+        </FirstFrameProvider>
       </View>
     </Modal>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useContentNavigation } from '../hooks/useContentNavigation';
 import { useScreenLayout } from '../hooks/useScreenLayout';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** Small cards in a row that scrolls to the edges of the screen. */
-export function ContentCarousel({ items }: Props): ReactElement {
+export const ContentCarousel = memo(({ items }: Props): ReactElement => {
   const { horizontalPadding } = useScreenLayout();
   const { openContent } = useContentNavigation();
   return (
@@ -48,7 +48,7 @@ export function ContentCarousel({ items }: Props): ReactElement {
       )}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   list: { flexGrow: 0 },

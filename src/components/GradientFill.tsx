@@ -1,6 +1,6 @@
 import { memo, useId, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { FillSvg } from './illustrations/parts/FillSvg';
 
 interface Props {
   colors: readonly string[];
@@ -20,37 +20,26 @@ export const GradientFill = memo(
   ({ colors, opacities, direction = 'diagonal' }: Props): ReactElement => {
     const gradientId = useId();
     return (
-      <View aria-hidden style={styles.fill}>
-        <Svg
-          width="100%"
-          height="100%"
-          viewBox="0 0 1 1"
-          preserveAspectRatio="none"
-        >
-          <Defs>
-            <LinearGradient
-              id={gradientId}
-              x1={0}
-              y1={0}
-              {...END_POINTS[direction]}
-            >
-              {colors.map((color, index) => (
-                <Stop
-                  key={index}
-                  stopOpacity={opacities?.[index] ?? 1}
-                  offset={index / (colors.length - 1)}
-                  stopColor={color}
-                />
-              ))}
-            </LinearGradient>
-          </Defs>
-          <Rect width={1} height={1} fill={`url(#${gradientId})`} />
-        </Svg>
-      </View>
+      <FillSvg viewBox="0 0 1 1" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient
+            id={gradientId}
+            x1={0}
+            y1={0}
+            {...END_POINTS[direction]}
+          >
+            {colors.map((color, index) => (
+              <Stop
+                key={index}
+                stopOpacity={opacities?.[index] ?? 1}
+                offset={index / (colors.length - 1)}
+                stopColor={color}
+              />
+            ))}
+          </LinearGradient>
+        </Defs>
+        <Rect width={1} height={1} fill={`url(#${gradientId})`} />
+      </FillSvg>
     );
   },
 );
-
-const styles = StyleSheet.create({
-  fill: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-});

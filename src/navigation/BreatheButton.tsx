@@ -1,5 +1,5 @@
 import IconWind from '@tabler/icons-react-native/IconWind';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
@@ -12,7 +12,7 @@ import { useTheme } from '../theme/useTheme';
 export const BREATHE_BUTTON_SIZE = 60;
 
 /** Opens today's technique. */
-export function BreatheButton(): ReactElement {
+export const BreatheButton = memo((): ReactElement => {
   const { colors, shadows } = useTheme();
   const { technique } = useAppSelector(selectDailyPicks);
   const { openContent } = useContentNavigation();
@@ -28,7 +28,7 @@ export function BreatheButton(): ReactElement {
       <Icon icon={IconWind} color={onDarkColors.text} size={26} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -3,9 +3,9 @@ import {
   createNavigationContainerRef,
   NavigationContainer,
 } from '@react-navigation/native';
-import { render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { openTab } from '../../test/helpers/interactions';
+import { advanceClock, openTab } from '../../test/helpers/interactions';
 import { launchStore } from '../../test/helpers/launchStore';
 import { FloatingTabBar } from './FloatingTabBar';
 
@@ -48,4 +48,32 @@ it("keeps a tab's params after another tab was open", async () => {
   await openTab('Practice');
 
   expect(navigation.getCurrentRoute().params).toEqual({ section: 'timer' });
+});
+
+it('selects a tapped tab before it navigates', async () => {
+  const navigation = await renderPracticeTab();
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Today' }));
+
+  expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+  expect(navigation.getCurrentRoute().name).toBe('Practice');
+});
+
+it('opens the later of two tabs that are tapped at once', async () => {
+  const navigation = await renderPracticeTab();
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Practice' }));
+  fireEvent.press(screen.getByRole('tab', { name: 'Today' }));
+  await advanceClock(0);
+
+  expect(navigation.getCurrentRoute().name).toBe('Today');
+});
+
+it('selects a tab that a link opens after an earlier tap', async () => {
+  const navigation = await renderPracticeTab();
+  await openTab('Today');
+
+  act(() => navigation.navigate('Practice'));
+
+  expect(screen.getByRole('tab', { name: 'Practice' })).toBeSelected();
 });

@@ -9,8 +9,8 @@ import IconYoga from '@tabler/icons-react-native/IconYoga';
 import { useContext, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeferredContent } from '../components/DeferredContent';
-import { GradientFill } from '../components/GradientFill';
 import { NowPlayingBar } from '../components/NowPlayingBar';
+import { Scrim } from '../components/Scrim';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { useAppSelector } from '../store/hooks';
 import { selectNowPlayingTrackId } from '../store/selectors/playback';
@@ -20,30 +20,28 @@ import type { IconComponent } from '../types/icon';
 import type { TabParamList } from '../types/routes';
 import { BREATHE_BUTTON_SIZE, BreatheButton } from './BreatheButton';
 import { TabButton } from './TabButton';
+import { useTabSelection } from './useTabSelection';
 
 /** Content fades out as it scrolls under the bar. */
 const FADE_OPACITIES = [0, 0.9, 1];
 
-export function FloatingTabBar({
-  state,
-  navigation,
-}: BottomTabBarProps): ReactElement {
+export function FloatingTabBar(props: BottomTabBarProps): ReactElement {
   const { colors, shadows } = useTheme();
   const { horizontalPadding, bottomInset } = useScreenLayout();
   const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const trackId = useAppSelector(selectNowPlayingTrackId);
+  const { selectedName, selectTab } = useTabSelection(props);
 
   function renderTab(
     name: keyof TabParamList,
     icon: IconComponent,
   ): ReactElement {
-    const params = state.routes.find(route => route.name === name)?.params;
     return (
       <TabButton
-        label={name}
+        name={name}
         icon={icon}
-        isSelected={state.routeNames[state.index] === name}
-        onPress={() => navigation.navigate(name, params)}
+        isSelected={name === selectedName}
+        onSelect={selectTab}
       />
     );
   }
@@ -59,11 +57,7 @@ export function FloatingTabBar({
         },
       ]}
     >
-      <GradientFill
-        colors={FADE_OPACITIES.map(() => colors.background)}
-        opacities={FADE_OPACITIES}
-        direction="vertical"
-      />
+      <Scrim color={colors.background} opacities={FADE_OPACITIES} />
       {trackId !== null && (
         <DeferredContent>
           <NowPlayingBar trackId={trackId} />

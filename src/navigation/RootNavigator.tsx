@@ -37,7 +37,7 @@ import { ShoppingListScreen } from '../screens/whyToday/ShoppingListScreen';
 import { WhyTodayScreen } from '../screens/whyToday/WhyTodayScreen';
 import { useAppSelector } from '../store/hooks';
 import type { RootStackParamList } from '../types/routes';
-import { renderScreenLayout } from './FirstFrameProvider';
+import { renderScreenLayout } from './renderScreenLayout';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 import { useReminderNavigation } from './useReminderNavigation';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -6,48 +6,49 @@ import { Touchable } from '../components/Touchable';
 import { fonts } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import type { IconComponent } from '../types/icon';
+import type { TabParamList } from '../types/routes';
 
 interface Props {
-  label: string;
+  /** Also the label. */
+  name: keyof TabParamList;
   icon: IconComponent;
   isSelected: boolean;
-  onPress(): void;
+  onSelect(name: keyof TabParamList): void;
 }
 
-export function TabButton({
-  label,
-  icon,
-  isSelected,
-  onPress,
-}: Props): ReactElement {
-  const { colors } = useTheme();
-  const color = isSelected ? colors.primary : colors.textMuted;
-  return (
-    <Touchable
-      role="tab"
-      aria-selected={isSelected}
-      onPress={onPress}
-      style={styles.tab}
-    >
-      <View
-        style={[
-          styles.iconCircle,
-          { backgroundColor: isSelected ? colors.primaryTint : colors.surface },
-        ]}
+export const TabButton = memo(
+  ({ name, icon, isSelected, onSelect }: Props): ReactElement => {
+    const { colors } = useTheme();
+    const color = isSelected ? colors.primary : colors.textMuted;
+    return (
+      <Touchable
+        role="tab"
+        aria-selected={isSelected}
+        onPress={() => onSelect(name)}
+        style={styles.tab}
       >
-        <Icon icon={icon} color={color} size={21} />
-      </View>
-      <AppText
-        variant="label"
-        color={color}
-        maxFontSizeMultiplier={1.15}
-        style={[styles.label, isSelected && styles.selectedLabel]}
-      >
-        {label}
-      </AppText>
-    </Touchable>
-  );
-}
+        <View
+          style={[
+            styles.iconCircle,
+            {
+              backgroundColor: isSelected ? colors.primaryTint : colors.surface,
+            },
+          ]}
+        >
+          <Icon icon={icon} color={color} size={21} />
+        </View>
+        <AppText
+          variant="label"
+          color={color}
+          maxFontSizeMultiplier={1.15}
+          style={[styles.label, isSelected && styles.selectedLabel]}
+        >
+          {name}
+        </AppText>
+      </Touchable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center' },

@@ -8,7 +8,6 @@ import { PracticeScreen } from '../screens/practice/PracticeScreen';
 import { SeasonsScreen } from '../screens/seasons/SeasonsScreen';
 import { TodayScreen } from '../screens/today/TodayScreen';
 import type { TabParamList } from '../types/routes';
-import { renderScreenLayout } from './FirstFrameProvider';
 import { FloatingTabBar } from './FloatingTabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -21,7 +20,6 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator
       tabBar={renderTabBar}
-      screenLayout={renderScreenLayout}
       screenOptions={{ headerShown: false }}
     >
       <Tabs.Screen name="Today" component={TodayScreen} />

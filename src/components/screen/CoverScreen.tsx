@@ -38,21 +38,21 @@ export function CoverScreen({
       }
       heroContent={
         <View style={{ paddingBottom: (screenProps.overlap ?? 6) + 16 }}>
-          <View style={[styles.covers, { paddingVertical: coverSize / 5 }]}>
-            {coverItems.map((item, index) => (
-              <View key={item.id} style={[styles.cover, coverStyles[index]]}>
-                <View
-                  style={[
-                    styles.artwork,
-                    { width: coverSize, height: coverSize },
-                  ]}
-                >
-                  <AfterFirstFrame>
+          <View style={[styles.covers, { height: coverSize * 1.4 }]}>
+            <AfterFirstFrame>
+              {coverItems.map((item, index) => (
+                <View key={item.id} style={[styles.cover, coverStyles[index]]}>
+                  <View
+                    style={[
+                      styles.artwork,
+                      { width: coverSize, height: coverSize },
+                    ]}
+                  >
                     <ContentArtwork item={item} />
-                  </AfterFirstFrame>
+                  </View>
                 </View>
-              </View>
-            ))}
+              ))}
+            </AfterFirstFrame>
           </View>
           <AppText
             variant="question"
@@ -77,7 +77,11 @@ export function CoverScreen({
 }
 
 const styles = StyleSheet.create({
-  covers: { flexDirection: 'row', justifyContent: 'center' },
+  covers: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   cover: { borderRadius: radii.iconTile, boxShadow: darkTheme.shadows.card },
   artwork: { borderRadius: radii.iconTile, overflow: 'hidden' },
   leftCover: { top: 4, left: 6, transform: [{ rotate: '-9deg' }] },

@@ -77,24 +77,26 @@ export function HeroScreen({
   return (
     <ScreenFrame hasDarkTop={hasDarkTop}>
       <View style={[styles.header, sidePadding, { paddingTop: topInset }]}>
-        {!isTitleHiddenAtTop && (
+        <AfterFirstFrame>
+          {!isTitleHiddenAtTop && (
+            <Animated.View
+              style={[
+                StyleSheet.absoluteFill,
+                hasHeader ? styles.darkHero : styles.statusBarScrim,
+                { opacity: createFadeIn(scrollOffset, FADE_DISTANCE) },
+              ]}
+            />
+          )}
           <Animated.View
             style={[
               StyleSheet.absoluteFill,
-              hasHeader ? styles.darkHero : styles.statusBarScrim,
-              { opacity: createFadeIn(scrollOffset, FADE_DISTANCE) },
+              {
+                backgroundColor: colors.background,
+                opacity: createFadeIn(scrollOffset, heroEndOffset),
+              },
             ]}
           />
-        )}
-        <Animated.View
-          style={[
-            StyleSheet.absoluteFill,
-            {
-              backgroundColor: colors.background,
-              opacity: createFadeIn(scrollOffset, heroEndOffset),
-            },
-          ]}
-        />
+        </AfterFirstFrame>
         {isPastHero && <Divider edge="bottom" />}
         {hasHeader && (
           <ScreenHeader
@@ -124,7 +126,7 @@ export function HeroScreen({
             { paddingTop: headerHeight },
           ]}
         >
-          {background}
+          <AfterFirstFrame>{background}</AfterFirstFrame>
           {heroContent}
         </View>
         <View
@@ -142,10 +144,12 @@ export function HeroScreen({
           <AfterFirstFrame>{children}</AfterFirstFrame>
         </View>
       </ScrollView>
-      <View>
-        <Divider edge="bottom" />
-      </View>
-      <ScreenFooter hidesNowPlaying={!hasHeader}>{footer}</ScreenFooter>
+      <AfterFirstFrame>
+        <View>
+          <Divider edge="bottom" />
+        </View>
+        <ScreenFooter hidesNowPlaying={!hasHeader}>{footer}</ScreenFooter>
+      </AfterFirstFrame>
     </ScreenFrame>
   );
 }

@@ -9,6 +9,7 @@ import {
   type ToneName,
 } from '../../theme/colors';
 import type { IconComponent } from '../../types/icon';
+import { AfterFirstFrame } from '../AfterFirstFrame';
 import { AppText } from '../AppText';
 import { GradientFill } from '../GradientFill';
 import { Icon } from '../Icon';
@@ -46,12 +47,14 @@ export function ResultScreen({
   const heroContent = (
     <View style={styles.hero}>
       <View style={[styles.emblem, { width: haloSize * 0.56 }]}>
-        <View style={styles.halo}>
-          <PetalHalo size={haloSize} color={darkTheme.tones[tone].text} />
-        </View>
-        <View style={[styles.badge, { backgroundColor: tint }]}>
-          <Icon icon={icon} color={text} size={28} />
-        </View>
+        <AfterFirstFrame>
+          <View style={styles.halo}>
+            <PetalHalo size={haloSize} color={darkTheme.tones[tone].text} />
+          </View>
+          <View style={[styles.badge, { backgroundColor: tint }]}>
+            <Icon icon={icon} color={text} size={28} />
+          </View>
+        </AfterFirstFrame>
       </View>
       <View style={styles.texts}>
         <AppText variant="overline" color={onDarkColors.textSecondary}>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { AfterFirstFrame } from '../AfterFirstFrame';
 import { ScreenContent, type ScreenChildren } from './ScreenContent';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenFrame } from './ScreenFrame';
@@ -43,7 +44,9 @@ export function StackScreen({
       >
         {children}
       </ScreenContent>
-      <ScreenFooter hidesNowPlaying={hidesNowPlaying}>{footer}</ScreenFooter>
+      <AfterFirstFrame>
+        <ScreenFooter hidesNowPlaying={hidesNowPlaying}>{footer}</ScreenFooter>
+      </AfterFirstFrame>
     </ScreenFrame>
   );
 }

@@ -41,13 +41,12 @@ export function Timeline<Item extends { id: string; localDate: LocalDate }>({
       keyboardShouldPersistTaps="handled"
       renderItem={({ item, index }) => (
         <TimelineRow
-          localDate={item.localDate}
+          record={item}
           dateAbove={records[index - 1]?.localDate}
           dateBelow={records[index + 1]?.localDate}
           monthHeading={monthHeading}
-        >
-          {renderRecord(item)}
-        </TimelineRow>
+          renderRecord={renderRecord}
+        />
       )}
       {...listProps}
     />

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatLocalDate } from '../../domain/format';
 import { getYearMonth } from '../../domain/yearMonth';
@@ -9,23 +9,23 @@ import { AppText } from '../AppText';
 import { DateBadge } from './DateBadge';
 import { MonthBanner } from './MonthBanner';
 
-interface Props {
-  localDate: LocalDate;
+interface Props<Item> {
+  record: Item;
   dateAbove: LocalDate | undefined;
   dateBelow: LocalDate | undefined;
   monthHeading: 'banner' | 'text';
-  children: ReactNode;
+  renderRecord(record: Item): ReactElement;
 }
 
-/** Adjacent rows of one date join into one card. */
-export function TimelineRow({
-  localDate,
+function Row<Item extends { localDate: LocalDate }>({
+  record,
   dateAbove,
   dateBelow,
   monthHeading,
-  children,
-}: Props): ReactElement {
+  renderRecord,
+}: Props<Item>): ReactElement {
   const { colors } = useTheme();
+  const { localDate } = record;
   const isFirstOfDate = dateAbove !== localDate;
   const isFirstOfMonth = !dateAbove?.startsWith(getYearMonth(localDate));
   return (
@@ -53,12 +53,16 @@ export function TimelineRow({
             dateBelow !== localDate && styles.cardBottom,
           ]}
         >
-          {children}
+          {renderRecord(record)}
         </View>
       </View>
     </>
   );
 }
+
+// `memo` drops the type parameter, and the assertion restores it.
+/** Adjacent rows of one date join into one card. */
+export const TimelineRow = memo(Row) as typeof Row;
 
 const styles = StyleSheet.create({
   month: { paddingTop: 6, paddingBottom: 14 },

@@ -1,6 +1,6 @@
 import IconPencil from '@tabler/icons-react-native/IconPencil';
 import IconPlus from '@tabler/icons-react-native/IconPlus';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
@@ -8,9 +8,11 @@ import { TabScreen } from '../../components/screen/TabScreen';
 import { StatusMessage } from '../../components/StatusMessage';
 import { Timeline } from '../../components/timeline/Timeline';
 import { filterEntries } from '../../domain/journalSearch';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useLoadOnOpen } from '../../hooks/useLoadOnOpen';
+import { useAppSelector } from '../../store/hooks';
 import { loadJournal } from '../../store/thunks/journal';
 import { spacing } from '../../theme/layout';
+import type { JournalEntry } from '../../types/records';
 import { DraftCards } from './DraftCards';
 import { EntryRow } from './list/EntryRow';
 import { JournalFilters } from './list/JournalFilters';
@@ -19,7 +21,7 @@ import { NewEntrySheet } from './list/NewEntrySheet';
 import { useJournalFilter } from './list/useJournalFilter';
 
 export function JournalScreen(): ReactElement {
-  const dispatch = useAppDispatch();
+  useLoadOnOpen(loadJournal);
   const { status, records } = useAppSelector(state => state.journal);
   const filterState = useJournalFilter();
   const { filter } = filterState;
@@ -29,9 +31,12 @@ export function JournalScreen(): ReactElement {
   );
   const [isChoosingType, setIsChoosingType] = useState(false);
 
-  useEffect(() => {
-    dispatch(loadJournal());
-  }, [dispatch]);
+  const renderEntry = useCallback(
+    (entry: JournalEntry) => (
+      <EntryRow entry={entry} searchTerms={filter.terms} />
+    ),
+    [filter.terms],
+  );
 
   function openTypeSheet(): void {
     Keyboard.dismiss();
@@ -79,9 +84,7 @@ export function JournalScreen(): ReactElement {
         {scrollProps => (
           <Timeline
             records={entries}
-            renderRecord={entry => (
-              <EntryRow entry={entry} searchTerms={filter.terms} />
-            )}
+            renderRecord={renderEntry}
             monthHeading={filter.terms.length > 0 ? 'text' : 'banner'}
             {...scrollProps}
             ListHeaderComponent={header}

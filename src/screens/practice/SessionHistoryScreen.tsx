@@ -1,4 +1,4 @@
-import { useCallback, useEffect, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { LoadingIndicator } from '../../components/LoadingIndicator';
@@ -8,6 +8,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { LoadFailure } from '../../components/timeline/LoadFailure';
 import { Timeline } from '../../components/timeline/Timeline';
 import { formatCount } from '../../domain/format';
+import { useLoadOnOpen } from '../../hooks/useLoadOnOpen';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
   selectListableSessions,
@@ -16,6 +17,7 @@ import {
 import { loadJournal } from '../../store/thunks/journal';
 import { loadSessions } from '../../store/thunks/sessions';
 import { spacing } from '../../theme/layout';
+import type { Session } from '../../types/records';
 import type { ScreenProps } from '../../types/routes';
 import { SessionRow } from './SessionRow';
 
@@ -29,18 +31,31 @@ export function SessionHistoryScreen({
   const notesBySessionId = useAppSelector(selectNotesBySessionId);
   const isLoading = status === 'loading' || journalStatus === 'loading';
 
-  const loadHistory = useCallback(() => {
+  useLoadOnOpen(loadJournal);
+  useLoadOnOpen(loadSessions);
+
+  function retryLoading(): void {
     dispatch(loadJournal());
     dispatch(loadSessions());
-  }, [dispatch]);
-  useEffect(loadHistory, [loadHistory]);
+  }
+
+  const renderSession = useCallback(
+    (session: Session) => (
+      <SessionRow
+        session={session}
+        note={notesBySessionId.get(session.id)}
+        canAddNote={journalStatus === 'loaded'}
+      />
+    ),
+    [notesBySessionId, journalStatus],
+  );
 
   const header = (
     <View style={styles.header}>
       {(status === 'failed' || journalStatus === 'failed') && (
         <LoadFailure
           title="Your sessions didn't fully open"
-          onRetry={loadHistory}
+          onRetry={retryLoading}
         />
       )}
       {invalidCount > 0 && (
@@ -66,13 +81,7 @@ export function SessionHistoryScreen({
       {scrollProps => (
         <Timeline
           records={sessions}
-          renderRecord={session => (
-            <SessionRow
-              session={session}
-              note={notesBySessionId.get(session.id)}
-              canAddNote={journalStatus === 'loaded'}
-            />
-          )}
+          renderRecord={renderSession}
           {...scrollProps}
           ListHeaderComponent={header}
           ListEmptyComponent={

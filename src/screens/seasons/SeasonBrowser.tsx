@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DeferredContent } from '../../components/DeferredContent';
 import { spacing } from '../../theme/layout';
@@ -11,10 +11,12 @@ import { useBrowsedSeason } from './useBrowsedSeason';
 /** The sections that follow the selected season. */
 export function SeasonBrowser(): ReactElement {
   const [season, setSeason] = useBrowsedSeason();
+  // The picker answers the tap first; the card follows in a background render.
+  const cardSeason = useDeferredValue(season);
   return (
     <>
       <View style={styles.landscapes}>
-        <SeasonCard season={season} />
+        <SeasonCard season={cardSeason} />
         <SeasonPicker selectedSeason={season} onSelect={setSeason} />
       </View>
       <DeferredContent>

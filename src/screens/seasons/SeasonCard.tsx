@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { catalog } from '../../catalog';
 import { AppText } from '../../components/AppText';
@@ -26,7 +26,7 @@ interface Props {
 const LAND_HEIGHT = 96;
 
 /** Only the current season has today's sky and moon. */
-export function SeasonCard({ season }: Props): ReactElement {
+export const SeasonCard = memo(({ season }: Props): ReactElement => {
   const { isDark } = useTheme();
   const isCurrent = useAppSelector(selectSeason) === season;
   const timeOfDay = useAppSelector(selectTimeOfDay);
@@ -70,7 +70,7 @@ export function SeasonCard({ season }: Props): ReactElement {
       >{`${subtitle}: ${formatList(qualities)}`}</AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

@@ -1,4 +1,4 @@
-import { useNavigationState } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useAppSelector } from '../../store/hooks';
 import { selectSeason } from '../../store/selectors/calendar';
@@ -10,10 +10,17 @@ import type { Season } from '../../types/ayurveda';
  */
 export function useBrowsedSeason(): [Season, (season: Season) => void] {
   const currentSeason = useAppSelector(selectSeason);
-  const isTabActive = useNavigationState(
-    ({ routes, index }) => routes[index]?.name === 'Seasons',
-  );
+  const navigation = useNavigation();
   const [selectedSeason, setSelectedSeason] = useState<Season | null>(null);
-  useEffect(() => setSelectedSeason(null), [currentSeason, isTabActive]);
+  useEffect(() => setSelectedSeason(null), [currentSeason]);
+  useEffect(
+    () =>
+      navigation.addListener('state', ({ data: { state } }) => {
+        if (state.routeNames[state.index] !== 'Seasons') {
+          setSelectedSeason(null);
+        }
+      }),
+    [navigation],
+  );
   return [selectedSeason ?? currentSeason, setSelectedSeason];
 }

@@ -1,5 +1,5 @@
 import IconPlayerPlay from '@tabler/icons-react-native/IconPlayerPlay';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -35,41 +35,39 @@ function renderDuration(minutes: number): ReactElement {
   );
 }
 
-export function DurationCard({
-  durationMin,
-  onChange,
-  onStart,
-}: Props): ReactElement {
-  const { colors, isDark } = useTheme();
-  const season = useAppSelector(selectSeason);
-  return (
-    <View
-      style={[
-        styles.card,
-        { borderColor: colors.border },
-        isDark && styles.outlined,
-      ]}
-    >
-      <SeasonLandscape season={season} timeOfDay="night" landHeight={100} />
-      <MinutesPicker
-        label="Duration"
-        minutes={durationMin}
-        maxMinutes={MAX_DURATION_MIN}
-        backdrop="dark"
-        renderValue={renderDuration}
-        onChange={onChange}
-      />
-      <DurationPresets durationMin={durationMin} onSelect={onChange} />
-      <Button
-        label="Start"
-        icon={IconPlayerPlay}
-        variant="highlight"
-        onPress={onStart}
-        style={styles.startButton}
-      />
-    </View>
-  );
-}
+export const DurationCard = memo(
+  ({ durationMin, onChange, onStart }: Props): ReactElement => {
+    const { colors, isDark } = useTheme();
+    const season = useAppSelector(selectSeason);
+    return (
+      <View
+        style={[
+          styles.card,
+          { borderColor: colors.border },
+          isDark && styles.outlined,
+        ]}
+      >
+        <SeasonLandscape season={season} timeOfDay="night" landHeight={100} />
+        <MinutesPicker
+          label="Duration"
+          minutes={durationMin}
+          maxMinutes={MAX_DURATION_MIN}
+          backdrop="dark"
+          renderValue={renderDuration}
+          onChange={onChange}
+        />
+        <DurationPresets durationMin={durationMin} onSelect={onChange} />
+        <Button
+          label="Start"
+          icon={IconPlayerPlay}
+          variant="highlight"
+          onPress={onStart}
+          style={styles.startButton}
+        />
+      </View>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   card: {

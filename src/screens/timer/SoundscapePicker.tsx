@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import IconCheck from '@tabler/icons-react-native/IconCheck';
 import IconVolume from '@tabler/icons-react-native/IconVolume';
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { listItems } from '../../catalog/queries';
 import { GradientFill } from '../../components/GradientFill';
@@ -13,15 +13,15 @@ import { selectSoundscapeId } from '../../store/selectors/timer';
 import { stopSoundscapePreview } from '../../store/thunks/timer';
 import { getSoundscapeTitle } from '../../store/audio/timerAudio';
 import { gradients } from '../../theme/colors';
-import type { SoundscapeId } from '../../types/scene';
+import type { TimerSettings } from '../../types/records';
 import { SoundscapeOption } from './SoundscapeOption';
 import { SoundTile, TILE_INSET } from './SoundTile';
 
 interface Props {
-  onSelect(soundscapeId: SoundscapeId | null): void;
+  onChange(changes: Partial<TimerSettings>): void;
 }
 
-export function SoundscapePicker({ onSelect }: Props): ReactElement {
+export const SoundscapePicker = memo(({ onChange }: Props): ReactElement => {
   const dispatch = useAppDispatch();
   const selectedId = useAppSelector(selectSoundscapeId);
   const previewId = useAppSelector(state => state.timer.previewSoundscapeId);
@@ -32,7 +32,7 @@ export function SoundscapePicker({ onSelect }: Props): ReactElement {
 
   function selectSilence(): void {
     dispatch(stopSoundscapePreview());
-    onSelect(null);
+    onChange({ soundscapeId: null });
   }
 
   return (
@@ -65,13 +65,13 @@ export function SoundscapePicker({ onSelect }: Props): ReactElement {
             soundscape={soundscape}
             isSelected={soundscape.id === selectedId}
             isPreviewing={soundscape.id === previewId}
-            onSelect={() => onSelect(soundscape.id)}
+            onSelect={() => onChange({ soundscapeId: soundscape.id })}
           />
         ))}
       </View>
     </Section>
   );
-}
+});
 
 const styles = StyleSheet.create({
   grid: {

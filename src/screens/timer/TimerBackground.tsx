@@ -1,15 +1,15 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { GradientFill } from '../../components/GradientFill';
 import { SKY_COLORS } from '../../components/illustrations/landscapes/landscapeColors';
 import { SeasonLandscape } from '../../components/illustrations/landscapes/SeasonLandscape';
+import { Scrim } from '../../components/Scrim';
 import { useAppSelector } from '../../store/hooks';
 import { selectSeason } from '../../store/selectors/calendar';
 
 const GROUND_OPACITIES = [0, 0.55, 1, 1, 1, 1, 1, 1, 1];
 
 /** This season's landscape at night. It darkens to plain ground behind the controls. */
-export function TimerBackground(): ReactElement {
+export const TimerBackground = memo((): ReactElement => {
   const season = useAppSelector(selectSeason);
   const { height } = useWindowDimensions();
   const [zenithColor] = SKY_COLORS[season].night;
@@ -24,15 +24,11 @@ export function TimerBackground(): ReactElement {
         />
       </View>
       <View style={styles.ground}>
-        <GradientFill
-          colors={GROUND_OPACITIES.map(() => zenithColor)}
-          opacities={GROUND_OPACITIES}
-          direction="vertical"
-        />
+        <Scrim color={zenithColor} opacities={GROUND_OPACITIES} />
       </View>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   landscape: { position: 'absolute', top: 0, width: '100%', height: '86%' },

@@ -4,7 +4,7 @@ import {
   useRoute,
   type RouteProp,
 } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, useEffect, type ReactElement } from 'react';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch } from '../../store/hooks';
@@ -32,16 +32,20 @@ export function TimerSetup(): ReactElement {
     }
   }, [requestedSoundscapeId, changeSettings, tabNavigation]);
 
-  function startSession(): void {
+  const changeDuration = useCallback(
+    (durationMin: number) => changeSettings({ durationMin }),
+    [changeSettings],
+  );
+  const startSession = useCallback(() => {
     dispatch(startTimer());
     rootNavigation.navigate('Timer');
-  }
+  }, [dispatch, rootNavigation]);
 
   return (
     <>
       <DurationCard
         durationMin={settings.durationMin}
-        onChange={durationMin => changeSettings({ durationMin })}
+        onChange={changeDuration}
         onStart={startSession}
       />
       {hasSaveFailed && (
@@ -50,9 +54,7 @@ export function TimerSetup(): ReactElement {
           message="You can still start the timer. Free some space on your phone to keep them for next time."
         />
       )}
-      <SoundscapePicker
-        onSelect={soundscapeId => changeSettings({ soundscapeId })}
-      />
+      <SoundscapePicker onChange={changeSettings} />
       <BellSettings settings={settings} onChange={changeSettings} />
     </>
   );

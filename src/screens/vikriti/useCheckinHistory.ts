@@ -1,14 +1,11 @@
-import { useEffect } from 'react';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useLoadOnOpen } from '../../hooks/useLoadOnOpen';
+import { useAppSelector } from '../../store/hooks';
 import type { Collection } from '../../store/slices/createCollectionSlice';
 import { loadCheckins } from '../../store/thunks/checkins';
 import type { VikritiCheckin } from '../../types/records';
 
-/** Starts loading the stored check-ins on mount. */
+/** Starts loading the stored check-ins as the screen opens. */
 export function useCheckinHistory(): Collection<VikritiCheckin> {
-  const dispatch = useAppDispatch();
-  useEffect(() => {
-    dispatch(loadCheckins());
-  }, [dispatch]);
+  useLoadOnOpen(loadCheckins);
   return useAppSelector(state => state.checkins);
 }

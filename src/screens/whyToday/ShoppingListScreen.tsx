@@ -1,87 +1,24 @@
-import type { ReactElement } from 'react';
-import { AppText } from '../../components/AppText';
-import { Checklist } from '../../components/Checklist';
-import { ContentCarousel } from '../../components/ContentCarousel';
+import { useCallback, type ReactElement } from 'react';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { StackScreen } from '../../components/screen/StackScreen';
-import { Section } from '../../components/Section';
-import { capitalizeText, formatCount } from '../../domain/format';
-import {
-  getShoppingList,
-  type Aisle,
-  type ShoppingItem,
-} from '../../domain/shoppingList';
 import { useSaveStatus } from '../../hooks/useSaveStatus';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectWeekAhead } from '../../store/selectors/picks';
-import { selectShoppingTicks } from '../../store/selectors/shopping';
+import { useAppDispatch } from '../../store/hooks';
 import { toggleShoppingTick } from '../../store/thunks/shopping';
-
-const AISLES: readonly { aisle: Aisle; title: string }[] = [
-  { aisle: 'fresh', title: 'Fresh' },
-  { aisle: 'pantry', title: 'Store cupboard' },
-  { aisle: 'spices', title: 'Spices' },
-];
-
-function describeItem({
-  metricQuantity,
-  cupQuantity,
-  recipeTitles,
-}: ShoppingItem): string {
-  const usage = `For ${recipeTitles.length === 1 ? recipeTitles[0] : `${recipeTitles.length} recipes`}`;
-  return cupQuantity === metricQuantity ? usage : `${usage} · ${cupQuantity}`;
-}
+import { ShoppingList } from './ShoppingList';
 
 export function ShoppingListScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const ticks = useAppSelector(selectShoppingTicks);
   const { hasSaveFailed, observeSave } = useSaveStatus();
-  const recipes = [
-    ...new Set(useAppSelector(selectWeekAhead).map(day => day.recipe)),
-  ];
-  const items = getShoppingList(recipes);
+  const toggleItem = useCallback(
+    (name: string) => observeSave(dispatch(toggleShoppingTick(name))),
+    [dispatch, observeSave],
+  );
   return (
     <StackScreen
       title="Shopping list"
       footer={hasSaveFailed && <ErrorNotice />}
     >
-      <Section title="This week's dishes">
-        <ContentCarousel items={recipes} />
-        <AppText variant="detail">{`Totals for these ${formatCount(recipes.length, 'recipe')}, each cooked once. Your ticks stay for a week.`}</AppText>
-      </Section>
-
-      {AISLES.map(({ aisle, title }) => {
-        const rows = items
-          .filter(item => item.aisle === aisle)
-          .map(item => ({
-            title: capitalizeText(item.name),
-            quantity: item.metricQuantity,
-            detail: describeItem(item),
-            isChecked: ticks.some(
-              ({ name }) => name === capitalizeText(item.name),
-            ),
-          }));
-        return (
-          rows.length > 0 && (
-            <Section
-              key={aisle}
-              title={title}
-              accessory={
-                <AppText variant="detail">
-                  {formatCount(rows.length, 'item')}
-                </AppText>
-              }
-            >
-              <Checklist
-                items={rows}
-                onToggle={name =>
-                  observeSave(dispatch(toggleShoppingTick(name)))
-                }
-              />
-            </Section>
-          )
-        );
-      })}
+      <ShoppingList onToggle={toggleItem} />
     </StackScreen>
   );
 }

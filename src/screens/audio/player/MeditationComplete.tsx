@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { getTrackLabel } from '../../../catalog/trackQueries';
-import { GradientFill } from '../../../components/GradientFill';
 import { Scene } from '../../../components/illustrations/scenes/Scene';
 import { formatDuration } from '../../../components/player/formatDuration';
 import { SessionComplete } from '../../../components/player/SessionComplete';
+import { Scrim } from '../../../components/Scrim';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   selectHasSaveFailed,
@@ -37,11 +37,7 @@ export function MeditationComplete({ track, session }: Props): ReactElement {
       background={
         <>
           <Scene sceneId={track.scene} />
-          <GradientFill
-            colors={SCRIM_OPACITIES.map(() => trackColors[track.scene])}
-            opacities={SCRIM_OPACITIES}
-            direction="vertical"
-          />
+          <Scrim color={trackColors[track.scene]} opacities={SCRIM_OPACITIES} />
         </>
       }
     />

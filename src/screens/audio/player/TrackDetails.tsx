@@ -1,5 +1,5 @@
 import IconFileText from '@tabler/icons-react-native/IconFileText';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { getTrackLabel } from '../../../catalog/trackQueries';
 import { AppText } from '../../../components/AppText';
@@ -18,7 +18,7 @@ interface Props {
   track: Track;
 }
 
-export function TrackDetails({ track }: Props): ReactElement {
+export const TrackDetails = memo(({ track }: Props): ReactElement => {
   const [isTranscriptOpen, setIsTranscriptOpen] = useState(false);
   const download = useAppSelector(state => selectDownload(state, track.id));
   return (
@@ -61,4 +61,4 @@ export function TrackDetails({ track }: Props): ReactElement {
       )}
     </>
   );
-}
+});

@@ -1,10 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { AfterFirstFrame } from '../../../components/AfterFirstFrame';
-import { GradientFill } from '../../../components/GradientFill';
 import { Scene } from '../../../components/illustrations/scenes/Scene';
 import { PlayerScreen } from '../../../components/player/PlayerScreen';
+import { Scrim } from '../../../components/Scrim';
 import { useScreenLayout } from '../../../hooks/useScreenLayout';
 import { radii, sizes } from '../../../theme/layout';
 import { trackColors } from '../../../theme/trackColors';
@@ -33,11 +32,7 @@ export function TrackLayout({ track, footer, children }: Props): ReactElement {
         <View style={{ height: headerHeight + freeHeight - 2 }}>
           <Scene sceneId={track.scene} />
           <View style={{ height: headerHeight * 1.6 }}>
-            <GradientFill
-              colors={SCRIM_OPACITIES.map(() => color)}
-              opacities={SCRIM_OPACITIES}
-              direction="vertical"
-            />
+            <Scrim color={color} opacities={SCRIM_OPACITIES} />
           </View>
         </View>
       )}
@@ -51,11 +46,7 @@ export function TrackLayout({ track, footer, children }: Props): ReactElement {
   );
 
   return (
-    <PlayerScreen
-      background={background}
-      hidesFooterDivider
-      footer={<AfterFirstFrame>{footer}</AfterFirstFrame>}
-    >
+    <PlayerScreen background={background} hidesFooterDivider footer={footer}>
       {() => (
         <ScrollView
           bounces={false}

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useLayoutEffect, type ReactElement } from 'react';
+import { useIsFirstFrame } from '../../../hooks/useIsFirstFrame';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
   selectCompletedSession,
@@ -22,17 +23,18 @@ interface Props {
 export function TrackPlayer({ track }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
+  const isFirstFrame = useIsFirstFrame();
   const status = useAppSelector(state => selectPlaybackStatus(state, track.id));
   const completedSession = useAppSelector(selectCompletedSession);
 
   // A layout effect, so that the state of an earlier playback is never painted.
   useLayoutEffect(() => {
-    if (!isFocused) {
+    if (isFirstFrame || !isFocused) {
       return undefined;
     }
     dispatch(startTrack(track));
     return () => dispatch(closeTrackPlayer(track.id));
-  }, [dispatch, isFocused, track]);
+  }, [dispatch, isFirstFrame, isFocused, track]);
 
   function renderFooter(): ReactElement {
     switch (status) {
@@ -45,7 +47,7 @@ export function TrackPlayer({ track }: Props): ReactElement {
     }
   }
 
-  if (status === 'ended' && completedSession !== null) {
+  if (!isFirstFrame && status === 'ended' && completedSession !== null) {
     return <MeditationComplete track={track} session={completedSession} />;
   }
   return (

@@ -2,6 +2,7 @@ import IconCalendarMonth from '@tabler/icons-react-native/IconCalendarMonth';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
+import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { FilterChips } from '../../../components/FilterChips';
 import { IconButton } from '../../../components/IconButton';
@@ -10,11 +11,9 @@ import { WrapRow } from '../../../components/WrapRow';
 import { formatLocalDate } from '../../../domain/format';
 import { JOURNAL_ENTRY_TYPES } from '../../../domain/journal';
 import { isFilterActive } from '../../../domain/journalSearch';
-import { listYearMonths } from '../../../domain/yearMonth';
-import { useAppSelector } from '../../../store/hooks';
 import { ENTRY_TYPES } from '../entryTypes';
 import { formatEntryCount } from '../formatCounts';
-import { MonthSheet } from './MonthSheet';
+import { MonthPicker } from './MonthPicker';
 import type { JournalFilterState } from './useJournalFilter';
 
 interface Props extends JournalFilterState {
@@ -32,13 +31,13 @@ const TYPE_OPTIONS = [
 export function JournalFilters({
   filter,
   query,
+  type,
   matchCount,
   setQuery,
   setType,
   setMonth,
   clearFilter,
 }: Props): ReactElement {
-  const entries = useAppSelector(state => state.journal.records);
   const [isChoosingMonth, setIsChoosingMonth] = useState(false);
   const monthSuffix =
     filter.month === null
@@ -69,7 +68,7 @@ export function JournalFilters({
       <FilterChips
         label="Kind of entry"
         options={TYPE_OPTIONS}
-        selectedValue={filter.type}
+        selectedValue={type}
         onSelect={setType}
       />
       {isFilterActive(filter) && (
@@ -85,17 +84,19 @@ export function JournalFilters({
           />
         </WrapRow>
       )}
-      {isChoosingMonth && (
-        <MonthSheet
-          months={listYearMonths(entries)}
+      <BottomSheet
+        isVisible={isChoosingMonth}
+        title="Go to a month"
+        onClose={() => setIsChoosingMonth(false)}
+      >
+        <MonthPicker
           selectedMonth={filter.month}
           onSelect={month => {
             setMonth(month);
             setIsChoosingMonth(false);
           }}
-          onClose={() => setIsChoosingMonth(false)}
         />
-      )}
+      </BottomSheet>
     </View>
   );
 }

@@ -1,38 +1,44 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import type { JournalEntryType } from '../../../domain/journal';
 import type { EntryFilter } from '../../../domain/journalSearch';
 import { getSearchTerms } from '../../../domain/search';
 import type { YearMonth } from '../../../domain/yearMonth';
 
 export interface JournalFilterState {
+  /** Lags behind the controls, so that the list never delays a tap or a keystroke. */
   filter: EntryFilter;
   query: string;
+  type: JournalEntryType | null;
   setQuery(query: string): void;
   setType(type: JournalEntryType | null): void;
   setMonth(month: YearMonth | null): void;
   clearFilter(): void;
 }
 
+const NO_SELECTION: Omit<EntryFilter, 'terms'> = { type: null, month: null };
+
 export function useJournalFilter(): JournalFilterState {
   const [query, setQuery] = useState('');
-  const [type, setType] = useState<JournalEntryType | null>(null);
-  const [month, setMonth] = useState<YearMonth | null>(null);
-  // The field shows each keystroke before the list follows it.
   const deferredQuery = useDeferredValue(query);
+  const [selection, setSelection] = useState(NO_SELECTION);
+  const [appliedSelection, setAppliedSelection] = useState(NO_SELECTION);
+  // Not a deferred value: each batch of a loading journal would restart its render.
+  useEffect(() => setAppliedSelection(selection), [selection]);
+
   const filter = useMemo(
-    () => ({ type, month, terms: getSearchTerms(deferredQuery) }),
-    [type, month, deferredQuery],
+    () => ({ ...appliedSelection, terms: getSearchTerms(deferredQuery) }),
+    [appliedSelection, deferredQuery],
   );
   return {
     filter,
     query,
+    type: selection.type,
     setQuery,
-    setType,
-    setMonth,
+    setType: type => setSelection({ ...selection, type }),
+    setMonth: month => setSelection({ ...selection, month }),
     clearFilter() {
       setQuery('');
-      setType(null);
-      setMonth(null);
+      setSelection(NO_SELECTION);
     },
   };
 }

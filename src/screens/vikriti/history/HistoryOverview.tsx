@@ -1,5 +1,5 @@
 import IconChartLine from '@tabler/icons-react-native/IconChartLine';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Notice } from '../../../components/Notice';
@@ -28,7 +28,12 @@ export function HistoryOverview(): ReactElement {
   const checkins = useAppSelector(selectPastCheckins);
   const profile = useAppSelector(state => state.profile);
   const pattern = useAppSelector(selectCheckinPattern);
-  const timeline = getCheckinTimeline(checkins, weekCount, profile);
+  // The segment answers the tap first; its chart follows in a background render.
+  const shownWeekCount = useDeferredValue(weekCount);
+  const timeline = useMemo(
+    () => getCheckinTimeline(checkins, shownWeekCount, profile),
+    [checkins, shownWeekCount, profile],
+  );
   return (
     <View style={styles.overview}>
       <NextCheckinCard />

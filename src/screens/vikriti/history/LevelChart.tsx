@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
@@ -20,7 +20,7 @@ interface Props {
 const MAX_COMBINED_WEEK_COUNT = 8;
 const CARD_BORDER_WIDTH = 1;
 
-export function LevelChart({ timeline }: Props): ReactElement {
+export const LevelChart = memo(({ timeline }: Props): ReactElement => {
   const { contentWidth } = useScreenLayout();
   const width = contentWidth - 2 * (spacing.card + CARD_BORDER_WIDTH);
   const { weekCount, checkins, constitution } = timeline;
@@ -73,6 +73,6 @@ export function LevelChart({ timeline }: Props): ReactElement {
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ stack: { gap: 5 } });

@@ -6,7 +6,7 @@ import {
   expectVisibleText,
 } from '../../test/helpers/interactions';
 import { AfterFirstFrame } from '../components/AfterFirstFrame';
-import { renderScreenLayout } from './FirstFrameProvider';
+import { renderScreenLayout } from './renderScreenLayout';
 
 function createRoute(name, text = 'Content') {
   return renderScreenLayout({
@@ -44,8 +44,8 @@ it('mounts later content of an open route at once', async () => {
   expectVisibleText('Question 2');
 });
 
-it('renders Today whole in its first frame', () => {
-  render(createRoute('Today'));
+it('renders the tabs whole in their first frame', () => {
+  render(createRoute('Tabs'));
 
   expectVisibleText('Content');
 });

@@ -1,36 +1,35 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
 import { FilterChips } from '../../../components/FilterChips';
 import { formatLocalDate } from '../../../domain/format';
 import { createLocalDate, parseLocalDate } from '../../../domain/localDate';
-import { getYearMonth, type YearMonth } from '../../../domain/yearMonth';
+import {
+  getYearMonth,
+  listYearMonths,
+  type YearMonth,
+} from '../../../domain/yearMonth';
+import { useAppSelector } from '../../../store/hooks';
 
 interface Props {
-  /** The months that have entries, newest first. */
-  months: readonly YearMonth[];
   selectedMonth: YearMonth | null;
   onSelect(month: YearMonth | null): void;
-  onClose(): void;
 }
 
 function getYear(month: YearMonth): number {
   return parseLocalDate(`${month}-01`).year;
 }
 
-export function MonthSheet({
-  months,
-  selectedMonth,
-  onSelect,
-  onClose,
-}: Props): ReactElement {
+/** Only the months that have entries are enabled. */
+export function MonthPicker({ selectedMonth, onSelect }: Props): ReactElement {
+  const entries = useAppSelector(state => state.journal.records);
+  const months = listYearMonths(entries);
   const years = [...new Set(months.map(getYear))];
   const [shownYear, setShownYear] = useState(
     selectedMonth === null ? Math.max(...years) : getYear(selectedMonth),
   );
   return (
-    <BottomSheet isVisible title="Go to a month" onClose={onClose}>
+    <>
       <FilterChips
         label="Year"
         options={years.map(year => ({ value: year, label: String(year) }))}
@@ -58,7 +57,7 @@ export function MonthSheet({
         variant="text"
         onPress={() => onSelect(null)}
       />
-    </BottomSheet>
+    </>
   );
 }
 
