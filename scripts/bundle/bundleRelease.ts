@@ -7,11 +7,14 @@ import {
   statSync,
 } from 'node:fs';
 import { join, relative } from 'node:path';
+import licences from '../../src/screens/settings/licences.json';
 import { findForbiddenModules } from './forbiddenModules';
+import { findUncreditedPackages } from './uncreditedPackages';
 
 const MAX_BYTECODE_BYTES = 4_000_000;
 const MAX_ASSET_BYTES = 7_000_000;
 const FONT_DIRECTORY = 'src/assets/fonts';
+const LICENCE_DIRECTORY = 'src/assets/licences';
 const HERMESC_BY_PLATFORM: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
@@ -59,6 +62,24 @@ function listBundledModules(outputDirectory: string): string[] {
   );
 }
 
+function checkModules(platform: string, modulePaths: string[]): void {
+  const forbiddenModules = findForbiddenModules(modulePaths);
+  if (forbiddenModules.length > 0) {
+    throw new Error(
+      `The ${platform} bundle must not contain ${forbiddenModules.join(', ')}`,
+    );
+  }
+  const uncreditedNames = findUncreditedPackages(
+    modulePaths,
+    licences.flatMap(({ works }) => works.flatMap(work => work.names)),
+  );
+  if (uncreditedNames.length > 0) {
+    throw new Error(
+      `licences.json must list ${uncreditedNames.join(', ')}, which the ${platform} bundle contains`,
+    );
+  }
+}
+
 function sumAssetBytes(directory: string): number {
   return readdirSync(directory, { recursive: true, withFileTypes: true })
     .filter(entry => entry.isFile() && !entry.name.startsWith('main.'))
@@ -88,16 +109,7 @@ for (const platform of ['ios', 'android']) {
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
   bundleJavaScript(platform, outputDirectory);
-
-  const forbiddenModules = findForbiddenModules(
-    listBundledModules(outputDirectory),
-  );
-  if (forbiddenModules.length > 0) {
-    throw new Error(
-      `The ${platform} bundle must not contain ${forbiddenModules.join(', ')}`,
-    );
-  }
-
+  checkModules(platform, listBundledModules(outputDirectory));
   compileBytecode(outputDirectory);
   checkSize(
     `${platform} bytecode`,
@@ -106,7 +118,9 @@ for (const platform of ['ios', 'android']) {
   );
   checkSize(
     `${platform} assets and fonts`,
-    sumAssetBytes(outputDirectory) + sumAssetBytes(FONT_DIRECTORY),
+    sumAssetBytes(outputDirectory) +
+      sumAssetBytes(FONT_DIRECTORY) +
+      sumAssetBytes(LICENCE_DIRECTORY),
     MAX_ASSET_BYTES,
   );
 }

@@ -47,6 +47,12 @@ describe('Gradle build', () => {
     expect(appBuildScript).toMatch(/"preBuild".*dependsOn\(syncFontAssets\)/);
   });
 
+  it('packages the licence texts', () => {
+    expect(appBuildScript).toContain(
+      'assets.srcDir("../../src/assets/licences")',
+    );
+  });
+
   it("points at a Maven repository that contains notifee's core", () => {
     const repositoryPath = readText('android/build.gradle').match(
       /url "\$rootDir\/(.+)"/,

@@ -58,11 +58,12 @@ describe('project.pbxproj', () => {
     );
   });
 
-  it('bundles the asset catalog, the privacy manifest and every font', () => {
+  it('bundles the asset catalog, the privacy manifest, every font and the licence texts', () => {
     expect(getBuildPhasePaths('PBXResourcesBuildPhase')).toEqual([
       'ios/Sandhya/Images.xcassets',
       'ios/Sandhya/PrivacyInfo.xcprivacy',
       ...listPaths('src/assets/fonts', /\.ttf$/),
+      'src/assets/licences',
     ]);
   });
 

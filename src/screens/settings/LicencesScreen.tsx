@@ -20,10 +20,10 @@ export function LicencesScreen(): ReactElement {
       {licences.map(({ spdxId, title, works, paragraphs }) => (
         <Section key={spdxId} title={title}>
           <Card>
-            {works.map(({ name, notices }) => (
-              <Fragment key={name}>
+            {works.map(({ names, notices }) => (
+              <Fragment key={names[0]}>
                 <View accessible>
-                  <AppText variant="bodyMedium">{name}</AppText>
+                  <AppText variant="bodyMedium">{names.join('\n')}</AppText>
                   <AppText variant="caption">
                     {notices.map(notice => `© ${notice}`).join('\n')}
                   </AppText>
