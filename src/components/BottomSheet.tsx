@@ -3,13 +3,11 @@ import IconX from '@tabler/icons-react-native/IconX';
 import type { ReactElement, ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '../hooks/useScreenLayout';
-import { onDarkColors } from '../theme/colors';
 import { radii, sizes } from '../theme/layout';
 import { useTheme } from '../theme/useTheme';
-import { AfterFirstFrame } from './AfterFirstFrame';
 import { AppText } from './AppText';
-import { FirstFrameProvider } from './FirstFrameProvider';
 import { IconButton } from './IconButton';
+import { SheetBackdrop } from './SheetBackdrop';
 
 interface Props {
   isVisible: boolean;
@@ -18,7 +16,6 @@ interface Props {
   children: ReactNode;
 }
 
-/** The backdrop starts to fade in one frame before the sheet mounts. */
 export function BottomSheet({
   isVisible,
   title,
@@ -38,58 +35,43 @@ export function BottomSheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View
-        // Fabric would flatten this view, and lose VoiceOver's escape gesture.
-        collapsable={false}
-        style={styles.backdrop}
-        onAccessibilityEscape={onClose}
-      >
-        <FirstFrameProvider>
-          <AfterFirstFrame>
-            <Pressable
-              aria-hidden
-              accessible={false}
-              tabIndex={-1}
-              onPress={onClose}
-              style={[
-                styles.dismissArea,
-                { minHeight: topInset + sizes.header },
-              ]}
-            />
-            <View style={[styles.sheet, { backgroundColor: colors.sheet }]}>
-              <View style={[styles.header, sidePadding]}>
-                <AppText variant="question" role="heading" style={styles.title}>
-                  {title}
-                </AppText>
-                <IconButton icon={IconX} label="Close" onPress={onClose} />
-              </View>
-              <ScrollView
-                bounces={false}
-                contentContainerStyle={[
-                  styles.content,
-                  sidePadding,
-                  { paddingBottom: bottomInset },
-                ]}
-              >
-                {children}
-              </ScrollView>
-            </View>
-          </AfterFirstFrame>
-        </FirstFrameProvider>
-      </View>
+      <SheetBackdrop onEscape={onClose}>
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={[styles.dismissArea, { minHeight: topInset + sizes.header }]}
+        />
+        <View style={[styles.sheet, { backgroundColor: colors.sheet }]}>
+          <View style={[styles.header, sidePadding]}>
+            <AppText variant="question" role="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon={IconX} label="Close" onPress={onClose} />
+          </View>
+          <ScrollView
+            bounces={false}
+            contentContainerStyle={[
+              styles.content,
+              sidePadding,
+              { paddingBottom: bottomInset },
+            ]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </SheetBackdrop>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: onDarkColors.backdrop },
   dismissArea: {
     flexGrow: 1,
-
     outlineWidth: 0,
     outlineStyle: 'solid',
   },

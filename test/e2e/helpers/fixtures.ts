@@ -17,8 +17,12 @@ function isOwnRequest(request, baseURL) {
   );
 }
 
-function waitForTransitions(page) {
-  return page.evaluate(() =>
+async function waitForTransitions(page) {
+  // A sheet's fade is driven by JavaScript, so getAnimations omits it.
+  await expect(
+    page.locator('[role=dialog] [style*="opacity: 0."]'),
+  ).toHaveCount(0);
+  await page.evaluate(() =>
     Promise.allSettled(
       document
         .getAnimations()
