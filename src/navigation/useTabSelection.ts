@@ -20,7 +20,10 @@ export function useTabSelection({
       setTimeout(() => {
         const { routes } = navigation.getState();
         const params = routes.find(route => route.name === name)?.params;
-        navigation.navigate(name, params);
+        // Navigating would close a screen that another tap has opened meanwhile.
+        if (navigation.isFocused()) {
+          navigation.navigate(name, params);
+        }
         setPendingName(null);
       }, 0);
     },

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createLifetimeProfile } from '../../dev/scenarios/profile';
 import * as appTextModule from '../../src/components/AppText';
 import {
@@ -89,6 +90,17 @@ describe('The track player', () => {
       isPlaying: true,
       nowPlaying: { title: 'Pitta: Fire and Water' },
     });
+  });
+
+  it('announces nothing when it reopens an episode that has ended', async () => {
+    const services = await openFirstEpisode();
+    await pressButton('Go back');
+    await playToEnd(services);
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await pressButton(/Episode 1/);
+
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
 
   it('stops and locks a track on a refund', async () => {

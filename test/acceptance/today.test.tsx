@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createProfile } from '../../dev/scenarios/profile';
 import { listItems } from '../../src/catalog/queries';
 import { setLocalTime } from '../helpers/createTestServices';
@@ -78,4 +78,13 @@ it.each([
   await pressButton('Why these today?');
 
   expectVisibleText(expectedText);
+});
+
+it('keeps open a screen that is tapped straight after a tab', async () => {
+  await renderApp({ records });
+
+  fireEvent.press(screen.getByRole('tab', { name: 'Seasons' }));
+  await pressButton('Settings');
+
+  expectVisibleText('Delete all my data');
 });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useLayoutEffect, type ReactElement } from 'react';
+import { useLayoutEffect, useState, type ReactElement } from 'react';
 import { useIsFirstFrame } from '../../../hooks/useIsFirstFrame';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import {
@@ -24,15 +24,20 @@ export function TrackPlayer({ track }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
   const isFirstFrame = useIsFirstFrame();
-  const status = useAppSelector(state => selectPlaybackStatus(state, track.id));
+  const [hasStarted, setHasStarted] = useState(false);
+  // Until `startTrack`, the store can hold the outcome of an earlier playback.
+  const status = useAppSelector(state =>
+    hasStarted ? selectPlaybackStatus(state, track.id) : null,
+  );
   const completedSession = useAppSelector(selectCompletedSession);
 
-  // A layout effect, so that the state of an earlier playback is never painted.
+  // A layout effect, so that the position of an earlier playback is never painted.
   useLayoutEffect(() => {
     if (isFirstFrame || !isFocused) {
       return undefined;
     }
     dispatch(startTrack(track));
+    setHasStarted(true);
     return () => dispatch(closeTrackPlayer(track.id));
   }, [dispatch, isFirstFrame, isFocused, track]);
 
@@ -47,7 +52,7 @@ export function TrackPlayer({ track }: Props): ReactElement {
     }
   }
 
-  if (!isFirstFrame && status === 'ended' && completedSession !== null) {
+  if (status === 'ended' && completedSession !== null) {
     return <MeditationComplete track={track} session={completedSession} />;
   }
   return (

@@ -20,14 +20,15 @@ const NO_SELECTION: Omit<EntryFilter, 'terms'> = { type: null, month: null };
 export function useJournalFilter(): JournalFilterState {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  const terms = useMemo(() => getSearchTerms(deferredQuery), [deferredQuery]);
   const [selection, setSelection] = useState(NO_SELECTION);
   const [appliedSelection, setAppliedSelection] = useState(NO_SELECTION);
   // Not a deferred value: each batch of a loading journal would restart its render.
   useEffect(() => setAppliedSelection(selection), [selection]);
 
   const filter = useMemo(
-    () => ({ ...appliedSelection, terms: getSearchTerms(deferredQuery) }),
-    [appliedSelection, deferredQuery],
+    () => ({ ...appliedSelection, terms }),
+    [appliedSelection, terms],
   );
   return {
     filter,
