@@ -18,12 +18,14 @@ const AUTHOR_FILE_NAMES = {
   'react-native-worklets': 'README.md',
 };
 
+const NON_NPM_NAMES = ['Poppins'];
+
 const works = licences.flatMap(licence =>
   licence.works.flatMap(({ names, notices }) =>
     names.map(name => ({ name, notices, spdxId: licence.spdxId })),
   ),
 );
-const packages = works.filter(({ name }) => name !== 'Poppins');
+const packages = works.filter(({ name }) => !NON_NPM_NAMES.includes(name));
 
 function readPackageFile(name, fileName) {
   return readFileSync(
