@@ -19,9 +19,9 @@ function isOwnRequest(request, baseURL) {
 
 async function waitForTransitions(page) {
   // A sheet's fade is driven by JavaScript, so getAnimations omits it.
-  await expect(
-    page.locator('[role=dialog] [style*="opacity: 0."]'),
-  ).toHaveCount(0);
+  await expect(page.locator('[aria-modal] [style*="opacity: 0."]')).toHaveCount(
+    0,
+  );
   await page.evaluate(() =>
     Promise.allSettled(
       document
