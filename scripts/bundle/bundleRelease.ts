@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import {
+  existsSync,
   mkdirSync,
   readdirSync,
   readFileSync,
@@ -9,12 +10,19 @@ import {
 import { join, relative } from 'node:path';
 import licences from '../../src/screens/settings/licences.json';
 import { findForbiddenModules } from './forbiddenModules';
-import { findUncreditedPackages } from './uncreditedPackages';
+import {
+  findUnbundledPackages,
+  findUncreditedPackages,
+} from './packageCredits';
 
 const MAX_BYTECODE_BYTES = 4_000_000;
 const MAX_ASSET_BYTES = 7_000_000;
 const FONT_DIRECTORY = 'src/assets/fonts';
 const LICENCE_DIRECTORY = 'src/assets/licences';
+/** Excludes the works that are not npm packages, such as the font. */
+const CREDITED_PACKAGE_NAMES = licences
+  .flatMap(({ works }) => works.flatMap(work => work.names))
+  .filter(name => existsSync(join('node_modules', name)));
 const HERMESC_BY_PLATFORM: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   win32: 'win64-bin/hermesc.exe',
@@ -71,7 +79,7 @@ function checkModules(platform: string, modulePaths: string[]): void {
   }
   const uncreditedNames = findUncreditedPackages(
     modulePaths,
-    licences.flatMap(({ works }) => works.flatMap(work => work.names)),
+    CREDITED_PACKAGE_NAMES,
   );
   if (uncreditedNames.length > 0) {
     throw new Error(
@@ -104,12 +112,15 @@ function checkSize(
   }
 }
 
+const allModulePaths: string[] = [];
 for (const platform of ['ios', 'android']) {
   const outputDirectory = join('build', platform);
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
   bundleJavaScript(platform, outputDirectory);
-  checkModules(platform, listBundledModules(outputDirectory));
+  const modulePaths = listBundledModules(outputDirectory);
+  checkModules(platform, modulePaths);
+  allModulePaths.push(...modulePaths);
   compileBytecode(outputDirectory);
   checkSize(
     `${platform} bytecode`,
@@ -122,5 +133,15 @@ for (const platform of ['ios', 'android']) {
       sumAssetBytes(FONT_DIRECTORY) +
       sumAssetBytes(LICENCE_DIRECTORY),
     MAX_ASSET_BYTES,
+  );
+}
+
+const unbundledNames = findUnbundledPackages(
+  allModulePaths,
+  CREDITED_PACKAGE_NAMES,
+);
+if (unbundledNames.length > 0) {
+  throw new Error(
+    `licences.json must not list ${unbundledNames.join(', ')}, which neither bundle contains`,
   );
 }

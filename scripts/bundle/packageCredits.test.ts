@@ -1,4 +1,7 @@
-import { findUncreditedPackages } from './uncreditedPackages';
+import {
+  findUnbundledPackages,
+  findUncreditedPackages,
+} from './packageCredits';
 
 it.each([
   ['node_modules/immer/dist/immer.js', ['immer']],
@@ -16,4 +19,10 @@ it('names a package once', () => {
   const modulePaths = ['node_modules/uuid/v4.js', 'node_modules/uuid/rng.js'];
 
   expect(findUncreditedPackages(modulePaths, [])).toEqual(['uuid']);
+});
+
+it('finds a credited package that owns no bundled module', () => {
+  expect(
+    findUnbundledPackages(['node_modules/react/index.js'], ['react', 'jest']),
+  ).toEqual(['jest']);
 });
