@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { Checklist } from '../../components/Checklist';
 import { capitalizeText } from '../../domain/format';
 import { formatQuantity } from '../../domain/shoppingList';
@@ -24,15 +24,10 @@ export function IngredientList({ recipe }: Props): ReactElement {
       isChecked: checkedByTitle[title] ?? false,
     };
   });
-  return (
-    <Checklist
-      items={items}
-      onToggle={title =>
-        setCheckedByTitle({
-          ...checkedByTitle,
-          [title]: !checkedByTitle[title],
-        })
-      }
-    />
+  const toggleItem = useCallback(
+    (title: string) =>
+      setCheckedByTitle(current => ({ ...current, [title]: !current[title] })),
+    [],
   );
+  return <Checklist items={items} onToggle={toggleItem} />;
 }

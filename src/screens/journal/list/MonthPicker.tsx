@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FilterChips } from '../../../components/FilterChips';
@@ -23,7 +23,7 @@ function getYear(month: YearMonth): number {
 /** Only the months that have entries are enabled. */
 export function MonthPicker({ selectedMonth, onSelect }: Props): ReactElement {
   const entries = useAppSelector(state => state.journal.records);
-  const months = listYearMonths(entries);
+  const months = useMemo(() => listYearMonths(entries), [entries]);
   const years = [...new Set(months.map(getYear))];
   const [shownYear, setShownYear] = useState(
     selectedMonth === null ? Math.max(...years) : getYear(selectedMonth),
