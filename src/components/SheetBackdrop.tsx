@@ -9,7 +9,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Modal's own fade starts at 0, so its first frame would not answer the tap. */
+/** Modal's own fade starts at 0, so its first frame would not respond to the tap. */
 const INITIAL_OPACITY = 0.4;
 const FADE_DURATION_MS = 200;
 

@@ -27,7 +27,7 @@ export function PracticeScreen({
 }: BottomTabScreenProps<TabParamList, 'Practice'>): ReactElement {
   const rootNavigation = useAppNavigation();
   const selectedSection = route.params?.section ?? 'pranayama';
-  // The segment answers the tap first; its section follows in a background render.
+  // The segment responds to the tap first; its section follows in a background render.
   const shownSection = useDeferredValue(selectedSection);
   return (
     <TabScreen

@@ -11,7 +11,7 @@ import { useBrowsedSeason } from './useBrowsedSeason';
 /** The sections that follow the selected season. */
 export function SeasonBrowser(): ReactElement {
   const [season, setSeason] = useBrowsedSeason();
-  // The picker answers the tap first; the card follows in a background render.
+  // The picker responds to the tap first; the card follows in a background render.
   const cardSeason = useDeferredValue(season);
   return (
     <>

@@ -28,7 +28,7 @@ export function HistoryOverview(): ReactElement {
   const checkins = useAppSelector(selectPastCheckins);
   const profile = useAppSelector(state => state.profile);
   const pattern = useAppSelector(selectCheckinPattern);
-  // The segment answers the tap first; its chart follows in a background render.
+  // The segment responds to the tap first; its chart follows in a background render.
   const shownWeekCount = useDeferredValue(weekCount);
   const timeline = useMemo(
     () => getCheckinTimeline(checkins, shownWeekCount, profile),

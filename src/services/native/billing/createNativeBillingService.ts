@@ -77,7 +77,7 @@ export function createNativeBillingService(productId: string): BillingService {
     return getExistingPurchaseResult(await queryPurchases());
   }
 
-  async function buy(): Promise<BuyResult> {
+  async function buyProduct(): Promise<BuyResult> {
     isBuying = true;
     try {
       // `requestPurchase` waits for the user and cannot have a timeout.
@@ -97,7 +97,7 @@ export function createNativeBillingService(productId: string): BillingService {
     }
   }
 
-  async function restore(): Promise<RestoreResult> {
+  async function restorePurchase(): Promise<RestoreResult> {
     const cachedResult = await queryOwnership();
     if (cachedResult.status !== 'notOwned') {
       return cachedResult;
@@ -157,8 +157,8 @@ export function createNativeBillingService(productId: string): BillingService {
 
   return {
     getPrice,
-    buy,
-    restore,
+    buy: buyProduct,
+    restore: restorePurchase,
     finishPurchase,
     reconcileOwnership,
     addOwnershipListener(listener) {
